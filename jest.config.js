@@ -1,0 +1,38 @@
+const ESM_PACKAGES = [
+  '(jest-)?react-native.*',
+  '@react-native(-community)?',
+  'expo.*',
+  '@expo.*',
+  '@react-navigation',
+  'standard-navigation',
+];
+
+const onPhone = (platform, testMatch) => ({
+  displayName: platform,
+  preset: `jest-expo/${platform}`,
+  testMatch,
+  transformIgnorePatterns: [`/node_modules/(?!(${ESM_PACKAGES.join('|')})/)`],
+});
+
+// Tests that render (.tsx) run under both phones' presets, the rest once.
+module.exports = {
+  testTimeout: 60_000,
+  projects: [
+    onPhone('ios', [
+      '<rootDir>/src/**/*.test.{ts,tsx}',
+      '<rootDir>/test/flows/*.test.tsx',
+      '!**/*.android.test.*',
+    ]),
+    onPhone('android', [
+      '<rootDir>/src/**/*.test.tsx',
+      '<rootDir>/src/**/*.android.test.ts',
+      '<rootDir>/test/flows/*.test.tsx',
+      '!**/*.ios.test.*',
+    ]),
+    {
+      displayName: 'native projects',
+      testEnvironment: 'node',
+      testMatch: ['<rootDir>/test/native/*.test.ts'],
+    },
+  ],
+};

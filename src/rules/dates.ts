@@ -1,0 +1,64 @@
+import type { CalendarDate, Timestamp } from './types';
+
+const DAY_MS = 86_400_000;
+
+const pad = (value: number, width = 2): string =>
+  String(value).padStart(width, '0');
+
+export const toCalendarDate = (date: Date): CalendarDate =>
+  `${pad(date.getFullYear(), 4)}-${pad(date.getMonth() + 1)}-${pad(date.getDate())}`;
+
+/** `21:15`, on this device's clock. */
+export const toClockTime = (date: Date): string =>
+  `${pad(date.getHours())}:${pad(date.getMinutes())}`;
+
+/** Keeps the offset that this device has at that time. */
+export const toTimestamp = (date: Date): Timestamp => {
+  const offset = Math.round(-date.getTimezoneOffset());
+  const wallClock = new Date(date.getTime() + offset * 60_000).toISOString();
+  const minutes = Math.abs(offset);
+  return `${wallClock.slice(0, -1)}${offset < 0 ? '-' : '+'}${pad(Math.floor(minutes / 60))}:${pad(minutes % 60)}`;
+};
+
+/** A day and a clock time, read in this device's time zone. */
+export const toLocalDate = (day: CalendarDate, time = '12:00'): Date =>
+  new Date(`${day}T${time}:00`);
+
+export const instantOf = (at: Timestamp): number => Date.parse(at);
+
+/** The day where it was logged, wherever the phone is now. */
+export const dayOf = (at: Timestamp): CalendarDate => at.slice(0, 10);
+
+export const clockTimeOf = (at: Timestamp): string => at.slice(11, 16);
+
+/** Days since 1970. UTC has no clock changes, so every day is whole. */
+export const dayNumber = (day: CalendarDate): number =>
+  Date.parse(`${day}T00:00:00Z`) / DAY_MS;
+
+export const fromDayNumber = (count: number): CalendarDate =>
+  new Date(count * DAY_MS).toISOString().slice(0, 10);
+
+export const addDays = (day: CalendarDate, count: number): CalendarDate =>
+  fromDayNumber(dayNumber(day) + count);
+
+export const daysBetween = (from: CalendarDate, to: CalendarDate): number =>
+  dayNumber(to) - dayNumber(from);
+
+/** The length of a relationship, on a card and on a tombstone alike. */
+export const daysTogether = (start: CalendarDate, end: CalendarDate): number =>
+  Math.max(1, daysBetween(start, end));
+
+/** Monday is 0 and Sunday is 6, in every locale. */
+export const weekdayOf = (day: CalendarDate): number =>
+  (((dayNumber(day) + 3) % 7) + 7) % 7;
+
+export const isCalendarDate = (text: string): boolean =>
+  /^\d{4}-\d\d-\d\d$/.test(text) &&
+  !Number.isNaN(dayNumber(text)) &&
+  fromDayNumber(dayNumber(text)) === text;
+
+const TIMESTAMP =
+  /^.{10}T([01]\d|2[0-3]):[0-5]\d:[0-5]\d(\.\d{1,9})?(Z|[+-](0\d|1[0-4]):[0-5]\d)$/;
+
+export const isTimestamp = (text: string): boolean =>
+  TIMESTAMP.test(text) && isCalendarDate(dayOf(text));
