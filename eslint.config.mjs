@@ -35,12 +35,14 @@ const LAYERS_OUT_OF_REACH = {
   ],
 };
 
-const BARRELS = ['@expo/vector-icons', '@expo-google-fonts/inter'].map(
-  (name) => ({
-    name,
-    message: 'Import by its own path: the barrel adds megabytes.',
-  })
-);
+const BARRELS = [
+  'date-fns',
+  '@expo/vector-icons',
+  '@expo-google-fonts/inter',
+].map((name) => ({
+  name,
+  message: 'Import by its own path: the barrel adds megabytes.',
+}));
 const SQLITE = {
   regex: '^expo-sqlite',
   message: 'Only storage/ opens the database.',

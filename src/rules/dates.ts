@@ -1,24 +1,18 @@
+import { formatRFC3339 } from 'date-fns/formatRFC3339';
+import { lightFormat } from 'date-fns/lightFormat';
 import type { CalendarDate, Timestamp } from './types';
 
 const DAY_MS = 86_400_000;
 
-const pad = (value: number, width = 2): string =>
-  String(value).padStart(width, '0');
-
 export const toCalendarDate = (date: Date): CalendarDate =>
-  `${pad(date.getFullYear(), 4)}-${pad(date.getMonth() + 1)}-${pad(date.getDate())}`;
+  lightFormat(date, 'yyyy-MM-dd');
 
 /** `21:15`, on this device's clock. */
-export const toClockTime = (date: Date): string =>
-  `${pad(date.getHours())}:${pad(date.getMinutes())}`;
+export const toClockTime = (date: Date): string => lightFormat(date, 'HH:mm');
 
 /** Keeps the offset that this device has at that time. */
-export const toTimestamp = (date: Date): Timestamp => {
-  const offset = Math.round(-date.getTimezoneOffset());
-  const wallClock = new Date(date.getTime() + offset * 60_000).toISOString();
-  const minutes = Math.abs(offset);
-  return `${wallClock.slice(0, -1)}${offset < 0 ? '-' : '+'}${pad(Math.floor(minutes / 60))}:${pad(minutes % 60)}`;
-};
+export const toTimestamp = (date: Date): Timestamp =>
+  formatRFC3339(date, { fractionDigits: 3 });
 
 /** A day and a clock time, read in this device's time zone. */
 export const toLocalDate = (day: CalendarDate, time = '12:00'): Date =>
