@@ -1,0 +1,52 @@
+import type { ExpoConfig } from 'expo/config';
+
+const APP_ID = 'app.lives.tracker';
+const GROUND = '#0E0D0C';
+
+const config: ExpoConfig = {
+  name: 'Lives',
+  slug: 'lives',
+  version: '1.0.0',
+  orientation: 'portrait',
+  userInterfaceStyle: 'automatic',
+  backgroundColor: GROUND,
+  icon: './assets/icon.png',
+  updates: { enabled: false },
+  ios: { bundleIdentifier: APP_ID, supportsTablet: true },
+  android: {
+    package: APP_ID,
+    adaptiveIcon: {
+      foregroundImage: './assets/adaptive-icon.png',
+      backgroundColor: GROUND,
+    },
+  },
+  web: { bundler: 'metro', output: 'single', favicon: './assets/favicon.png' },
+  plugins: [
+    [
+      'expo-build-properties',
+      // Widget buttons need iOS 17.
+      { ios: { deploymentTarget: '17.0', enableSceneSupport: true } },
+    ],
+    [
+      'expo-splash-screen',
+      {
+        image: './assets/splash-icon.png',
+        imageWidth: 160,
+        backgroundColor: GROUND,
+      },
+    ],
+    [
+      'expo-contacts',
+      {
+        contactsPermission:
+          'Lives writes a life count into the nickname of a contact that you choose, and can put the old nickname back.',
+      },
+    ],
+    [
+      'expo-notifications',
+      { icon: './assets/notification-icon.png', color: GROUND },
+    ],
+  ],
+};
+
+export default config;
