@@ -3,6 +3,12 @@ import type { ExpoConfig } from 'expo/config';
 const APP_ID = 'app.lives.tracker';
 const GROUND = '#0E0D0C';
 
+// LIVES_NATIVE_EXTRAS=0 builds the app without billing, widgets and intents.
+const hasExtras = process.env.LIVES_NATIVE_EXTRAS !== '0';
+const leftOut = hasExtras
+  ? []
+  : ['store-billing', 'shared-copy', 'react-native-android-widget'];
+
 const config: ExpoConfig = {
   name: 'Lives',
   slug: 'lives',
@@ -15,6 +21,7 @@ const config: ExpoConfig = {
   ios: { bundleIdentifier: APP_ID, supportsTablet: true },
   android: {
     package: APP_ID,
+    allowBackup: false,
     adaptiveIcon: {
       foregroundImage: './assets/adaptive-icon.png',
       backgroundColor: GROUND,
@@ -22,6 +29,12 @@ const config: ExpoConfig = {
   },
   web: { bundler: 'metro', output: 'single', favicon: './assets/favicon.png' },
   plugins: [
+    './plugins/withPrivacy',
+    [
+      './plugins/withUnlinked',
+      // On Android the wallet library would only bring in Google Pay.
+      { ios: leftOut, android: [...leftOut, 'react-native-wallet-manager'] },
+    ],
     [
       'expo-build-properties',
       // Widget buttons need iOS 17.
