@@ -1,0 +1,91 @@
+import {
+  PRODUCT_IDS,
+  type StoreBridge,
+  type StoreOutcome,
+} from './storeBridge';
+import { toEntitlement, toProducts } from './storeFacts';
+import type {
+  Billing,
+  EntitlementResult,
+  NoAnswer,
+  ProductsResult,
+  PurchaseResult,
+} from './types';
+
+export const STORE_TIMEOUT_MS = 15_000;
+
+const OFFLINE: NoAnswer = { status: 'offline' };
+
+const orRefused = (outcome: Promise<StoreOutcome>): Promise<StoreOutcome> =>
+  outcome.catch(() => 'refused');
+
+/** The purchase policy, the same over a real store and over the stand-in. */
+export const createBilling = (
+  store: StoreBridge,
+  isOnline: () => Promise<boolean>
+): Billing => {
+  // Offline, both stores answer from a cache that knows of no renewal, which
+  // would read as a definite lapse. So nothing is asked without a connection.
+  const reachStore = <Answer>(
+    ask: () => Promise<Answer>
+  ): Promise<Answer | NoAnswer> =>
+    new Promise((resolve) => {
+      const timer = setTimeout(() => resolve(OFFLINE), STORE_TIMEOUT_MS);
+      isOnline()
+        .then<Answer | NoAnswer>((online) => (online ? ask() : OFFLINE))
+        .finally(() => clearTimeout(timer))
+        .then(resolve, () => resolve(OFFLINE));
+    });
+
+  const getProducts = (): Promise<ProductsResult> =>
+    reachStore<ProductsResult>(async () => {
+      const { monthly, yearly, lifetime } = PRODUCT_IDS;
+      const listed = await store.getProducts([monthly, yearly], [lifetime]);
+      const products = toProducts(listed);
+      return products.length > 0
+        ? { status: 'ok', products }
+        : { status: 'unavailable' };
+    });
+
+  const currentEntitlement = (): Promise<EntitlementResult> =>
+    reachStore<EntitlementResult>(async () => ({
+      status: 'ok',
+      entitlement: toEntitlement(await store.getPurchases(), new Date()),
+    }));
+
+  return {
+    label: null,
+    getProducts,
+    currentEntitlement,
+
+    // Listing the products proves that the store is in reach. The time on its
+    // payment or password sheet is then the user's own.
+    purchase: async (plan): Promise<PurchaseResult> => {
+      const listing = await getProducts();
+      if (listing.status !== 'ok') return listing;
+      const outcome = await orRefused(store.purchase(PRODUCT_IDS[plan]));
+      if (outcome !== 'done') return { status: outcome };
+      const check = await currentEntitlement();
+      // The money is taken, so a check that lags is not a failed purchase.
+      return check.status === 'ok' && check.entitlement.tier === 'pro'
+        ? check
+        : { status: 'pending' };
+    },
+
+    restore: async (): Promise<PurchaseResult> => {
+      const listing = await getProducts();
+      if (listing.status === 'offline') return listing;
+      const outcome = await orRefused(store.sync());
+      return outcome === 'done' ? currentEntitlement() : { status: outcome };
+    },
+
+    onEntitlementChange: (listener) => {
+      const subscription = store.addListener('onPurchasesChanged', () => {
+        void currentEntitlement().then((check) => {
+          if (check.status === 'ok') listener(check.entitlement);
+        });
+      });
+      return () => subscription.remove();
+    },
+  };
+};

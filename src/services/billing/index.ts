@@ -1,0 +1,28 @@
+import { requireOptionalNativeModule } from 'expo';
+import { getNetworkStateAsync } from 'expo-network';
+import { createBilling } from './createBilling';
+import type * as MemoryTestStore from './memoryTestStore';
+import { noBilling } from './noBilling';
+import type { StoreBridge } from './storeBridge';
+import type { Billing } from './types';
+
+export type * from './types';
+
+const isOnline = async (): Promise<boolean> =>
+  (await getNetworkStateAsync()).isConnected === true;
+
+const withoutBridge = (): Billing => {
+  if (__DEV__) {
+    // Metro drops this branch from a release, and the stand-in with it.
+    // eslint-disable-next-line @typescript-eslint/no-require-imports
+    const standIn = require('./memoryTestStore') as typeof MemoryTestStore;
+    return standIn.memoryTestStore;
+  }
+  return noBilling;
+};
+
+const bridge = requireOptionalNativeModule<StoreBridge>('StoreBilling');
+
+export const billing: Billing = bridge
+  ? createBilling(bridge, isOnline)
+  : withoutBridge();

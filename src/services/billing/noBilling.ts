@@ -1,0 +1,14 @@
+import type { Billing, NoAnswer } from './types';
+
+const unavailable = (): Promise<NoAnswer> =>
+  Promise.resolve({ status: 'unavailable' });
+
+/** For a release that was built without the billing module. */
+export const noBilling: Billing = {
+  label: null,
+  getProducts: unavailable,
+  purchase: unavailable,
+  restore: unavailable,
+  currentEntitlement: unavailable,
+  onEntitlementChange: () => () => undefined,
+};
