@@ -1,0 +1,2 @@
+/** A browser has no app switcher that a page can cover. */
+export const coverInAppSwitcher = (): void => undefined;

@@ -1,0 +1,60 @@
+import { guardNotifications } from './guardNotifications';
+import { createMemoryCenter } from './memoryCenter';
+import { MONDAY_MORNING } from './types';
+
+const setUp = () => {
+  const center = createMemoryCenter();
+  const safety = { on: false };
+  const { schedule, cancel } = guardNotifications(center, () => safety.on);
+  return {
+    center,
+    safety,
+    schedule: () => schedule('verdict', MONDAY_MORNING, 'Ready'),
+    cancel: () => cancel('verdict'),
+  };
+};
+
+test('scheduling again leaves one notification', async () => {
+  const { center, schedule } = setUp();
+  await schedule();
+  expect(await schedule()).toBe('scheduled');
+  expect([...center.scheduled]).toEqual([
+    ['verdict', { when: MONDAY_MORNING, text: 'Ready' }],
+  ]);
+});
+
+test('safety mode refuses before any permission prompt', async () => {
+  const { center, safety, schedule } = setUp();
+  const prompt = jest.spyOn(center, 'isAllowed');
+  safety.on = true;
+  expect(await schedule()).toBe('safetyMode');
+  expect(prompt).not.toHaveBeenCalled();
+  expect(center.scheduled.size).toBe(0);
+});
+
+test('safety mode that begins during the prompt still refuses', async () => {
+  const { center, safety, schedule } = setUp();
+  center.isAllowed = async () => (safety.on = true);
+  expect(await schedule()).toBe('safetyMode');
+  expect(center.scheduled.size).toBe(0);
+});
+
+test('a refused permission schedules nothing', async () => {
+  const { center, schedule } = setUp();
+  center.allowed = false;
+  expect(await schedule()).toBe('denied');
+  expect(center.scheduled.size).toBe(0);
+});
+
+test('a cancel is not overtaken by an earlier schedule', async () => {
+  const { center, schedule, cancel } = setUp();
+  await Promise.all([schedule(), cancel()]);
+  expect(center.scheduled.size).toBe(0);
+});
+
+test('a failed call does not block the next', async () => {
+  const { center, schedule } = setUp();
+  jest.spyOn(center, 'add').mockRejectedValueOnce(new Error('system'));
+  await expect(schedule()).rejects.toThrow('system');
+  expect(await schedule()).toBe('scheduled');
+});

@@ -1,0 +1,28 @@
+import type { NotificationCenter, Notifications } from './types';
+
+/** Adds the safety rule to a notification centre. */
+export const guardNotifications = (
+  center: NotificationCenter,
+  isSafetyMode: () => boolean
+): Notifications => {
+  // One call at a time, or a slow schedule could land after its cancel.
+  let last: Promise<unknown> = Promise.resolve();
+  const inTurn = <Result>(work: () => Promise<Result>): Promise<Result> => {
+    const result = last.then(work, work);
+    last = result;
+    return result;
+  };
+
+  return {
+    schedule: (id, when, text) =>
+      inTurn(async () => {
+        if (isSafetyMode()) return 'safetyMode';
+        if (!(await center.isAllowed())) return 'denied';
+        // Safety mode may have begun while the permission prompt was up.
+        if (isSafetyMode()) return 'safetyMode';
+        await center.add(id, when, text);
+        return 'scheduled';
+      }),
+    cancel: (id) => inTurn(() => center.remove(id)),
+  };
+};

@@ -1,0 +1,67 @@
+import * as Library from 'expo-notifications';
+import { Platform } from 'react-native';
+import { phoneCenter } from './phoneCenter';
+import { MONDAY_MORNING } from './types';
+
+jest.mock('expo-notifications', () => ({
+  AndroidImportance: { DEFAULT: 5 },
+  SchedulableTriggerInputTypes: { WEEKLY: 'weekly' },
+  cancelScheduledNotificationAsync: jest.fn(),
+  dismissNotificationAsync: jest.fn(),
+  getNotificationChannelAsync: jest.fn(),
+  getPermissionsAsync: jest.fn(),
+  requestPermissionsAsync: jest.fn(),
+  scheduleNotificationAsync: jest.fn(),
+  setNotificationChannelAsync: jest.fn(),
+}));
+
+const library = Library as unknown as Record<keyof typeof Library, jest.Mock>;
+
+afterEach(() => {
+  jest.restoreAllMocks();
+  jest.resetAllMocks();
+});
+
+test("Monday 09:00 is the library's weekday 2", async () => {
+  await phoneCenter.add('verdict', MONDAY_MORNING, 'Ready');
+  expect(library.scheduleNotificationAsync).toHaveBeenCalledWith({
+    identifier: 'verdict',
+    content: { body: 'Ready' },
+    trigger: expect.objectContaining({
+      type: 'weekly',
+      weekday: 2,
+      hour: 9,
+      minute: 0,
+    }),
+  });
+});
+
+test('removing takes the pending and the delivered notification', async () => {
+  await phoneCenter.remove('verdict');
+  expect(library.cancelScheduledNotificationAsync).toHaveBeenCalledWith(
+    'verdict'
+  );
+  expect(library.dismissNotificationAsync).toHaveBeenCalledWith('verdict');
+});
+
+test.each(['ios', 'android'] as const)(
+  '%s asks once, and honours a later change in Settings',
+  async (os) => {
+    jest.replaceProperty(Platform, 'OS', os);
+    const permission = { granted: false, canAskAgain: true };
+    library.getPermissionsAsync.mockResolvedValue(permission);
+    library.requestPermissionsAsync.mockImplementation(async () =>
+      // Android would allow a second prompt.
+      Object.assign(permission, { canAskAgain: os === 'android' })
+    );
+    library.setNotificationChannelAsync.mockImplementation(async (id) => {
+      library.getNotificationChannelAsync.mockResolvedValue({ id });
+    });
+
+    expect(await phoneCenter.isAllowed()).toBe(false);
+    expect(await phoneCenter.isAllowed()).toBe(false);
+    permission.granted = true;
+    expect(await phoneCenter.isAllowed()).toBe(true);
+    expect(library.requestPermissionsAsync).toHaveBeenCalledTimes(1);
+  }
+);
