@@ -1,0 +1,24 @@
+import type { WalletPass, WalletResult } from './types';
+
+export type { WalletPass, WalletResult } from './types';
+
+/** Tests set the stand-in's next answer here, or on `window.testWallet`. */
+export const testWallet: { status: WalletResult['status'] } = {
+  status: 'added',
+};
+
+Object.assign(globalThis, { testWallet });
+
+/** A stand-in: it builds nothing and gives a fake id. */
+export const walletPass: WalletPass = {
+  addTombstone: ({ personId }) => {
+    const { status } = testWallet;
+    return Promise.resolve(
+      status === 'added' || status === 'shared'
+        ? { status, walletPassId: `test-pass-${personId}` }
+        : { status }
+    );
+  },
+  sharePicture: () => Promise.resolve('shared'),
+  removeLeftovers: () => undefined,
+};
