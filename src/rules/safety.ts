@@ -1,0 +1,86 @@
+import { isCurrent } from './freeLimit';
+import type { Settings } from './settings';
+import type { Person, Tier, Timestamp } from './types';
+
+/** Everything that safety mode takes away. */
+export type Gated =
+  'jokes' | 'motion' | 'graves' | 'ads' | 'upsellPrompts' | 'outsideTheApp';
+
+export interface GateFacts {
+  loaded: boolean;
+  safetyMode: boolean;
+  jokesEnabled: boolean;
+  tier: Tier;
+  online: boolean;
+}
+
+/** The one gate. Confetti counts as a joke. */
+export const gateAllows = (
+  what: Gated,
+  facts: GateFacts,
+  about?: Pick<Person, 'safetyFlag'>
+): boolean => {
+  if (!facts.loaded || facts.safetyMode) return false;
+  switch (what) {
+    case 'jokes':
+      return facts.jokesEnabled && about?.safetyFlag !== true;
+    case 'ads':
+      return facts.tier === 'free' && facts.online;
+    case 'upsellPrompts':
+      return facts.tier === 'free';
+    case 'motion':
+    case 'graves':
+    case 'outsideTheApp':
+      return true;
+  }
+};
+
+const SWITCHED_OFF = {
+  notification: { weeklyNotification: false },
+  nickname: { nicknameSync: false },
+  widget: { pinnedPersonId: null },
+  shortcuts: { shortcutsEnabled: false },
+} satisfies Record<string, Partial<Settings>>;
+
+export type OutsideFeature = keyof typeof SWITCHED_OFF;
+
+/** What would show outside the app if safety mode were off. */
+export const outsideFeaturesInUse = (
+  settings: Settings,
+  people: readonly Person[],
+  tier: Tier
+): OutsideFeature[] => {
+  const inUse: Record<OutsideFeature, boolean> = {
+    notification: settings.weeklyNotification && tier === 'pro',
+    nickname:
+      settings.nicknameSync &&
+      people.some((person) => person.nicknameSync && isCurrent(person)),
+    widget: settings.pinnedPersonId !== null,
+    shortcuts: settings.shortcutsEnabled,
+  };
+  return (Object.keys(inUse) as OutsideFeature[]).filter(
+    (feature) => inUse[feature]
+  );
+};
+
+export const withSafetyMode = (
+  settings: Settings,
+  since: Timestamp
+): Settings =>
+  settings.safetyMode
+    ? settings
+    : { ...settings, safetyMode: true, safetyModeSince: since };
+
+/** What the user did not ask to resume is switched off, so it stays quiet. */
+export const withoutSafetyMode = (
+  settings: Settings,
+  notResumed: readonly OutsideFeature[]
+): Settings =>
+  notResumed.reduce<Settings>(
+    (result, feature) => ({ ...result, ...SWITCHED_OFF[feature] }),
+    {
+      ...settings,
+      safetyMode: false,
+      safetyModeSince: null,
+    }
+  );

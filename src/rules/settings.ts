@@ -1,0 +1,45 @@
+import type {
+  Entitlement,
+  FightCost,
+  LifeStyle,
+  ThemeName,
+  Timestamp,
+} from './types';
+
+export interface Settings {
+  theme: ThemeName;
+  lifeStyle: LifeStyle;
+  jokesEnabled: boolean;
+  defaultFightCost: FightCost;
+  safetyMode: boolean;
+  safetyModeSince: Timestamp | null;
+  /** The country picked in Safety Help; null follows the device. */
+  region: string | null;
+  onboarded: boolean;
+  pinnedPersonId: string | null;
+  nicknameSync: boolean;
+  shortcutsEnabled: boolean;
+  weeklyNotification: boolean;
+  lastExportAt: Timestamp | null;
+  entitlement: Entitlement | null;
+  /** Names this set of data, so widget taps meant for another are dropped. */
+  epoch: string;
+}
+
+export const DEFAULT_SETTINGS: Settings = {
+  theme: 'onyx',
+  lifeStyle: 'matches',
+  jokesEnabled: true,
+  defaultFightCost: 0.5,
+  safetyMode: false,
+  safetyModeSince: null,
+  region: null,
+  onboarded: false,
+  pinnedPersonId: null,
+  nicknameSync: true,
+  shortcutsEnabled: false,
+  weeklyNotification: true,
+  lastExportAt: null,
+  entitlement: null,
+  epoch: '',
+};

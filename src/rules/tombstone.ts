@@ -1,0 +1,46 @@
+import { daysTogether } from './dates';
+import type { Refusal } from './refusals';
+import { textRefusal, tidyText } from './text';
+import type { CalendarDate, Person, Timestamp, Tombstone } from './types';
+
+export type Inscription = Pick<Tombstone, 'endDate' | 'cause' | 'epitaph'>;
+
+export const PLAIN_EPITAPH = 'Ended.';
+
+/** Flying west can put today before a start date that was set the day before. */
+export const latestEndDate = (
+  person: Person,
+  today: CalendarDate
+): CalendarDate => (today < person.startDate ? person.startDate : today);
+
+export const inscriptionRefusal = (
+  person: Person,
+  inscription: Inscription,
+  today: CalendarDate
+): Refusal => {
+  if (inscription.endDate < person.startDate)
+    return 'The end date is before the start date';
+  if (inscription.endDate > latestEndDate(person, today))
+    return 'The end date cannot be in the future';
+  return (
+    textRefusal('cause', inscription.cause) ??
+    textRefusal('epitaph', inscription.epitaph)
+  );
+};
+
+export const carveTombstone = (
+  person: Person,
+  inscription: Inscription,
+  livesLost: number,
+  createdAt: Timestamp
+): Tombstone => ({
+  personId: person.id,
+  startDate: person.startDate,
+  endDate: inscription.endDate,
+  days: daysTogether(person.startDate, inscription.endDate),
+  livesLost,
+  cause: tidyText('cause', inscription.cause),
+  epitaph: tidyText('epitaph', inscription.epitaph),
+  walletPassId: null,
+  createdAt,
+});

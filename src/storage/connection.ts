@@ -1,0 +1,86 @@
+import { openDatabaseAsync, type SQLiteStatement } from 'expo-sqlite';
+
+export const DATABASE_NAME = 'lives.db';
+
+export type SqlValue = string | number | null;
+
+export interface Sql {
+  /** For fixed SQL only: it takes no parameters. */
+  exec: (source: string) => Promise<void>;
+  /** Resolves to the row id of the last insert. */
+  run: (source: string, ...params: SqlValue[]) => Promise<number>;
+  all: <Row>(source: string, ...params: SqlValue[]) => Promise<Row[]>;
+  /** For a query whose one value is JSON: far quicker than many rows. */
+  json: <Value>(source: string, ...params: SqlValue[]) => Promise<Value>;
+  close: () => Promise<void>;
+}
+
+export const connect = async (): Promise<Sql> => {
+  const database = await openDatabaseAsync(DATABASE_NAME, {
+    useNewConnection: true,
+  });
+
+  // Preparing and finalising would triple the trips to SQLite's thread.
+  const prepared = new Map<string, SQLiteStatement>();
+
+  const withStatement = async <Result>(
+    source: string,
+    work: (statement: SQLiteStatement) => Promise<Result>
+  ): Promise<Result> => {
+    const statement =
+      prepared.get(source) ?? (await database.prepareAsync(source));
+    prepared.set(source, statement);
+    try {
+      return await work(statement);
+    } catch (error) {
+      // A failed statement reports its failure again when reset or finalised.
+      prepared.delete(source);
+      await statement.finalizeAsync().catch(() => undefined);
+      throw error;
+    }
+  };
+
+  return {
+    exec: (source) => database.execAsync(source),
+    run: (source, ...params) =>
+      withStatement(
+        source,
+        async (statement) =>
+          (await statement.executeAsync(params)).lastInsertRowId
+      ),
+    all: <Row>(source: string, ...params: SqlValue[]) =>
+      withStatement(source, async (statement) =>
+        (await statement.executeAsync<Row>(params)).getAllAsync()
+      ),
+    json: <Value>(source: string, ...params: SqlValue[]) =>
+      withStatement(source, async (statement) => {
+        const result = await statement.executeForRawResultAsync<{
+          value: string;
+        }>(params);
+        const [row] = await result.getAllAsync();
+        return JSON.parse(row?.[0] ?? 'null') as Value;
+      }),
+    close: async () => {
+      for (const statement of prepared.values())
+        await statement.finalizeAsync();
+      prepared.clear();
+      await database.closeAsync();
+    },
+  };
+};
+
+export const inTransaction = async <Result>(
+  sql: Sql,
+  work: () => Promise<Result>
+): Promise<Result> => {
+  await sql.exec('BEGIN IMMEDIATE');
+  try {
+    const result = await work();
+    await sql.exec('COMMIT');
+    return result;
+  } catch (error) {
+    // After some failures SQLite has already rolled back, and says so.
+    await sql.exec('ROLLBACK').catch(() => undefined);
+    throw error;
+  }
+};

@@ -1,0 +1,82 @@
+import { inTransaction, type Sql } from './connection';
+
+/** Entry n takes a database to version n + 1. A released entry never changes. */
+const MIGRATIONS = [
+  `
+  CREATE TABLE people (
+    id TEXT PRIMARY KEY,
+    name TEXT NOT NULL,
+    startDate TEXT NOT NULL,
+    maxLives INTEGER NOT NULL CHECK (maxLives IN (3, 5, 7, 10)),
+    lastChanceUsed INTEGER NOT NULL,
+    contactId TEXT UNIQUE,
+    nicknameSync INTEGER NOT NULL,
+    createdAt TEXT NOT NULL,
+    updatedAt TEXT NOT NULL,
+    -- The rest follows from the events and the tombstone.
+    lives REAL NOT NULL CHECK (lives BETWEEN 0 AND maxLives),
+    status TEXT NOT NULL,
+    onLastChance INTEGER NOT NULL,
+    safetyFlag INTEGER NOT NULL,
+    lastFightAt TEXT,
+    lastEventAt TEXT
+  ) STRICT;
+
+  CREATE TABLE events (
+    -- Never reused, so that Undo can put an event back in its place.
+    sequence INTEGER PRIMARY KEY AUTOINCREMENT,
+    id TEXT NOT NULL UNIQUE,
+    personId TEXT NOT NULL REFERENCES people ON DELETE CASCADE,
+    kind TEXT NOT NULL,
+    delta REAL NOT NULL,
+    causeTag TEXT,
+    note TEXT NOT NULL,
+    source TEXT NOT NULL,
+    at TEXT NOT NULL,
+    -- The rest follows from "at" and the events before.
+    instant INTEGER NOT NULL,
+    day INTEGER NOT NULL,
+    livesAfter REAL NOT NULL
+  ) STRICT;
+  CREATE INDEX eventsInOrder ON events (personId, instant);
+  CREATE INDEX eventsByKind ON events (personId, kind, instant);
+  CREATE INDEX eventsByCause ON events (causeTag) WHERE causeTag IS NOT NULL;
+
+  CREATE TABLE causeTags (id TEXT PRIMARY KEY, label TEXT NOT NULL) STRICT;
+
+  CREATE TABLE tombstones (
+    personId TEXT PRIMARY KEY REFERENCES people ON DELETE CASCADE,
+    startDate TEXT NOT NULL,
+    endDate TEXT NOT NULL,
+    days INTEGER NOT NULL,
+    livesLost REAL NOT NULL,
+    cause TEXT NOT NULL,
+    epitaph TEXT NOT NULL,
+    walletPassId TEXT,
+    createdAt TEXT NOT NULL
+  ) STRICT;
+
+  CREATE TABLE settings (id INTEGER PRIMARY KEY CHECK (id = 1), json TEXT NOT NULL) STRICT;
+
+  -- Apart from events, or a deleted event would come back with its tap.
+  CREATE TABLE appliedTaps (id TEXT PRIMARY KEY) STRICT;
+
+  -- Outlives its person, until the original is back in the address book.
+  CREATE TABLE nicknames (contactId TEXT PRIMARY KEY, json TEXT NOT NULL) STRICT;
+  `,
+];
+
+export const DATABASE_VERSION = MIGRATIONS.length;
+
+export class NewerDatabaseError extends Error {}
+
+export const migrate = async (sql: Sql): Promise<void> => {
+  const version = await sql.json<number>('PRAGMA user_version');
+  if (version > DATABASE_VERSION) throw new NewerDatabaseError();
+  if (version === DATABASE_VERSION) return;
+  await inTransaction(sql, async () => {
+    for (const migration of MIGRATIONS.slice(version))
+      await sql.exec(migration);
+    await sql.exec(`PRAGMA user_version = ${DATABASE_VERSION}`);
+  });
+};

@@ -1,0 +1,75 @@
+import { DEFAULT_SETTINGS, type Settings } from '../rules/settings';
+import type { CauseTag, Person, Tombstone } from '../rules/types';
+import type { Sql } from './connection';
+import { defineTable } from './table';
+
+/** Everything but the events: small enough to hold in memory. */
+export interface Records {
+  people: Person[];
+  tombstones: Tombstone[];
+  causeTags: CauseTag[];
+  settings: Settings;
+}
+
+export const peopleTable = defineTable<Person>('people', 'id', {
+  id: 'value',
+  name: 'value',
+  startDate: 'value',
+  maxLives: 'value',
+  lastChanceUsed: 'flag',
+  contactId: 'value',
+  nicknameSync: 'flag',
+  createdAt: 'value',
+  updatedAt: 'value',
+  lives: 'value',
+  status: 'value',
+  onLastChance: 'flag',
+  safetyFlag: 'flag',
+  lastFightAt: 'value',
+  lastEventAt: 'value',
+});
+
+export const tombstonesTable = defineTable<Tombstone>(
+  'tombstones',
+  'personId',
+  {
+    personId: 'value',
+    startDate: 'value',
+    endDate: 'value',
+    days: 'value',
+    livesLost: 'value',
+    cause: 'value',
+    epitaph: 'value',
+    walletPassId: 'value',
+    createdAt: 'value',
+  }
+);
+
+export const causeTagsTable = defineTable<CauseTag>('causeTags', 'id', {
+  id: 'value',
+  label: 'value',
+});
+
+export const writeSettings = async (
+  sql: Sql,
+  settings: Settings
+): Promise<void> => {
+  await sql.run(
+    'REPLACE INTO settings (id, json) VALUES (1, ?)',
+    JSON.stringify(settings)
+  );
+};
+
+/** One query, since start-up waits for it. */
+export const readRecords = async (sql: Sql): Promise<Records> => {
+  const stored = await sql.json<
+    Omit<Records, 'settings'> & { settings: Partial<Settings> | null }
+  >(
+    `SELECT json_object(
+      'people', json(${peopleTable.allAsJson}),
+      'tombstones', json(${tombstonesTable.allAsJson}),
+      'causeTags', json(${causeTagsTable.allAsJson}),
+      'settings', json((SELECT json FROM settings)))`
+  );
+  return { ...stored, settings: { ...DEFAULT_SETTINGS, ...stored.settings } };
+};

@@ -1,0 +1,90 @@
+import { findCause } from '../rules/causes';
+import { instantOf } from '../rules/dates';
+import { deleteRefusal, editRefusal, moveRefusal } from '../rules/refusals';
+import { textRefusal } from '../rules/text';
+import { newestFirst } from '../rules/timeline';
+import type { CauseTag, LifeEvent, Person, StoredEvent } from '../rules/types';
+import { readTurningPoints } from '../storage/events';
+import { commit, refuseIf, type Draft, type Result } from './commit';
+import { addCauseTag, dropUnusedCauses, resolveCause } from './draftCauses';
+import { eventIn, insertEvent, removeEvent, replayPerson } from './draftEvents';
+import { personIn } from './draftPeople';
+
+export interface DeletedEvent {
+  person: Person;
+  event: StoredEvent;
+  droppedTags: CauseTag[];
+}
+
+export const deleteEvent = (eventId: string): Promise<Result<DeletedEvent>> =>
+  commit(async (draft) => {
+    const event = await eventIn(draft, eventId);
+    const person = personIn(draft, event.personId);
+    refuseIf(deleteRefusal(person, event));
+    await removeEvent(draft, event);
+    return {
+      event,
+      droppedTags: await dropUnusedCauses(draft, [event.causeTag]),
+      person: await replayPerson(draft, person, instantOf(event.at)),
+    };
+  });
+
+/** Brings back the same id, time and place in the order. */
+export const undoDeleteEvent = ({
+  event,
+  droppedTags,
+}: DeletedEvent): Promise<Result<Person>> =>
+  commit(async (draft) => {
+    const person = personIn(draft, event.personId);
+    refuseIf(deleteRefusal(person, event));
+    for (const tag of droppedTags) {
+      if (findCause(tag.label, draft.causeTags) === undefined)
+        await addCauseTag(draft, tag);
+    }
+    await insertEvent(draft, event);
+    return replayPerson(draft, person, instantOf(event.at));
+  });
+
+const crossesTurningPoint = async (
+  draft: Draft,
+  from: StoredEvent,
+  to: StoredEvent
+): Promise<boolean> =>
+  (await readTurningPoints(draft.sql, from.personId)).some(
+    (point) => newestFirst(point, from) < 0 !== newestFirst(point, to) < 0
+  );
+
+export type EventEdit = Pick<LifeEvent, 'causeTag' | 'note' | 'at'>;
+
+export const editEvent = (
+  eventId: string,
+  edit: EventEdit
+): Promise<Result<Person>> =>
+  commit(async (draft) => {
+    const before = await eventIn(draft, eventId);
+    const person = personIn(draft, before.personId);
+    refuseIf(editRefusal(person, before) ?? textRefusal('note', edit.note));
+    const after = {
+      ...before,
+      ...edit,
+      causeTag: await resolveCause(draft, edit.causeTag, before.kind),
+    };
+    if (after.at !== before.at) {
+      refuseIf(
+        moveRefusal(
+          person,
+          after.at,
+          new Date(),
+          await crossesTurningPoint(draft, before, after)
+        )
+      );
+    }
+    await removeEvent(draft, before);
+    await insertEvent(draft, after);
+    await dropUnusedCauses(draft, [before.causeTag]);
+    return replayPerson(
+      draft,
+      person,
+      Math.min(instantOf(before.at), instantOf(after.at))
+    );
+  });
