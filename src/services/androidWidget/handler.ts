@@ -1,0 +1,38 @@
+import { randomUUID } from 'expo-crypto';
+import type { WidgetTaskHandler } from 'react-native-android-widget';
+import { toTimestamp } from '../../rules/dates';
+import { SHARED_COPY_VERSION, toTap } from '../../rules/sharedCopy';
+import { nativeModule } from '../sharedCopy/nativeModule';
+import { failureFace, widgetFace } from './faces';
+import type { CurrentSnapshot } from './types';
+
+/** The button carries the person and the epoch that were drawn. */
+const addToInbox = async (button: Record<string, unknown>): Promise<void> => {
+  const tap = toTap({
+    ...button,
+    version: SHARED_COPY_VERSION,
+    id: randomUUID(),
+    source: 'widget',
+    at: toTimestamp(new Date()),
+  });
+  if (tap) await nativeModule?.addTap(tap.id, JSON.stringify(tap));
+};
+
+/** A tap goes by the inbox, so it survives a database that won't open. */
+export const createWidgetHandler =
+  (currentSnapshot: CurrentSnapshot): WidgetTaskHandler =>
+  async ({ widgetAction, clickActionData = {}, renderWidget }) => {
+    if (widgetAction === 'WIDGET_DELETED') return;
+    if (widgetAction === 'WIDGET_CLICK') {
+      try {
+        await addToInbox(clickActionData);
+      } catch {
+        return renderWidget(failureFace('Couldn’t save'));
+      }
+    }
+    renderWidget(
+      await currentSnapshot().then(widgetFace, () =>
+        failureFace('Couldn’t update')
+      )
+    );
+  };

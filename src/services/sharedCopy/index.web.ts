@@ -1,0 +1,40 @@
+import { parseTap } from '../../rules/sharedCopy';
+import type { SharedCopy } from './types';
+
+export type { InboxFile, SharedCopy } from './types';
+
+const ROOT = 'shared/';
+const SNAPSHOT = `${ROOT}snapshot.json`;
+const INBOX = `${ROOT}inbox/`;
+
+const keysUnder = (folder: string): string[] =>
+  Object.keys(localStorage).filter((key) => key.startsWith(folder));
+
+/** Full or blocked storage then rejects, as the phone's files do. */
+const later = <Result>(work: () => Result): Promise<Result> =>
+  Promise.resolve().then(work);
+
+/** A stand-in: the same files in localStorage, with no widget to read them. */
+export const sharedCopy: SharedCopy = {
+  publish: (snapshot) =>
+    later(() => localStorage.setItem(SNAPSHOT, JSON.stringify(snapshot))),
+  readInbox: () =>
+    later(() =>
+      keysUnder(INBOX).map((key) => ({
+        name: key.slice(INBOX.length),
+        tap: parseTap(localStorage.getItem(key) ?? ''),
+      }))
+    ),
+  removeFromInbox: (names) =>
+    later(() => names.forEach((name) => localStorage.removeItem(INBOX + name))),
+  erase: () =>
+    later(() => keysUnder(ROOT).forEach((key) => localStorage.removeItem(key))),
+  // Fires when another page of this origin writes a tap.
+  onTap: (listener) => {
+    const onStorage = ({ key, newValue }: StorageEvent): void => {
+      if (key?.startsWith(INBOX) && newValue !== null) listener();
+    };
+    window.addEventListener('storage', onStorage);
+    return () => window.removeEventListener('storage', onStorage);
+  },
+};
