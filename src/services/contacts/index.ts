@@ -1,0 +1,59 @@
+// Metro's inline requires load expo-contacts at its first use.
+import {
+  Contact,
+  getPermissionsAsync,
+  requestPermissionsAsync,
+} from 'expo-contacts';
+import type { ContactsPermissionResponse } from 'expo-contacts';
+import { readName, readNickname, writeNickname } from './fields';
+import type { Contacts, ContactsPermission, MissingContact } from './types';
+
+export type * from './types';
+
+type Found = { state: 'found'; contact: Contact; name: string };
+
+const toPermission = ({
+  granted,
+  accessPrivileges,
+  canAskAgain,
+}: ContactsPermissionResponse): ContactsPermission => {
+  if (!granted) return { access: 'denied', canAskAgain };
+  const access = accessPrivileges === 'limited' ? 'limited' : 'granted';
+  return { access, canAskAgain };
+};
+
+const permission = async (): Promise<ContactsPermission> =>
+  toPermission(await getPermissionsAsync());
+
+const find = async (id: string): Promise<Found | MissingContact> => {
+  const { access } = await permission();
+  if (access === 'denied') return { state: 'unreachable' };
+  const contact = new Contact(id);
+  const name = await readName(contact);
+  if (name !== null) return { state: 'found', contact, name };
+  // Under limited access, a contact that was not shared looks deleted.
+  return { state: access === 'granted' ? 'deleted' : 'unreachable' };
+};
+
+export const contacts: Contacts = {
+  permission,
+  requestPermission: async () => toPermission(await requestPermissionsAsync()),
+  pick: async () => {
+    const picked = await Contact.presentPicker();
+    if (!picked) return null;
+    const found = await find(picked.id);
+    return { id: picked.id, name: found.state === 'found' ? found.name : null };
+  },
+  read: async (id) => {
+    const found = await find(id);
+    if (found.state !== 'found') return found;
+    const nickname = await readNickname(found.contact);
+    return { state: 'found', name: found.name, nickname };
+  },
+  writeNickname: async (id, nickname) => {
+    const found = await find(id);
+    if (found.state !== 'found') return found;
+    await writeNickname(found.contact, nickname);
+    return { state: 'written' };
+  },
+};

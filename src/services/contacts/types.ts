@@ -1,0 +1,35 @@
+export interface ContactsPermission {
+  /** `limited`: iOS shows only the contacts that the user shared. */
+  access: 'granted' | 'limited' | 'denied';
+  /** False once only the phone's settings can change the answer. */
+  canAskAgain: boolean;
+}
+
+export interface PickedContact {
+  id: string;
+  /** Null when the user picked a contact that the app may not read. */
+  name: string | null;
+}
+
+/**
+ * `deleted` is reported only under full access. With less, a contact that
+ * can't be seen is `unreachable`, and its link should be kept.
+ */
+export type MissingContact = { state: 'deleted' } | { state: 'unreachable' };
+
+export type ContactLookup =
+  { state: 'found'; name: string; nickname: string | null } | MissingContact;
+
+/** Any failure that the results don't name is a rejection. */
+export interface Contacts {
+  permission: () => Promise<ContactsPermission>;
+  requestPermission: () => Promise<ContactsPermission>;
+  /** Null when the user cancels. */
+  pick: () => Promise<PickedContact | null>;
+  read: (id: string) => Promise<ContactLookup>;
+  /** Null clears the nickname. No other field is touched. */
+  writeNickname: (
+    id: string,
+    nickname: string | null
+  ) => Promise<{ state: 'written' } | MissingContact>;
+}
