@@ -2,9 +2,12 @@ import type { JSX } from 'react';
 import { FlexWidget, TextWidget } from 'react-native-android-widget';
 import type {
   FlexWidgetStyle,
+  HexColor,
   TextWidgetStyle,
 } from 'react-native-android-widget';
 import type { SharedPerson, Snapshot, Tap } from '../../rules/sharedCopy';
+import { onyx } from '../../theme/onyx';
+import type { Palette } from '../../theme/theme';
 
 // Other apps can read the widget's picture, so no face holds a name.
 
@@ -13,11 +16,8 @@ interface LogButton extends Pick<Tap, 'kind' | 'delta'> {
   label: string;
 }
 
-const STAGE = '#0E0D0C';
-const INSET = '#282623';
-const IVORY = '#F0EEE8';
-const SECOND_TEXT = '#B5B0A5';
-const DISABLED = '#7D786F';
+const colors = onyx.stage.colors as Record<keyof Palette, HexColor>;
+const { radius } = onyx.stage;
 
 const FIGHT: LogButton = {
   kind: 'fight',
@@ -120,21 +120,21 @@ const styles = {
     width: 'match_parent',
     height: 'match_parent',
     padding: 8,
-    borderRadius: 20,
-    backgroundColor: STAGE,
+    borderRadius: radius.card,
+    backgroundColor: colors.ground,
   },
   count: { ...centred, flex: 1, width: 'match_parent' },
-  figure: { fontSize: 32, fontWeight: 'bold', color: IVORY },
-  caption: { fontSize: 13, textAlign: 'center', color: SECOND_TEXT },
-  title: { ...title, color: IVORY },
-  disabledTitle: { ...title, color: DISABLED },
+  figure: { fontSize: 32, fontWeight: 'bold', color: colors.text },
+  caption: { fontSize: 13, textAlign: 'center', color: colors.secondText },
+  title: { ...title, color: colors.text },
+  disabledTitle: { ...title, color: colors.outline },
   buttons: { flexDirection: 'row', width: 'match_parent', flexGap: 8 },
   button: {
     ...centred,
     flex: 1,
     width: 0,
     height: 48,
-    borderRadius: 12,
-    backgroundColor: INSET,
+    borderRadius: radius.control,
+    backgroundColor: colors.inset,
   },
 } satisfies Record<string, FlexWidgetStyle | TextWidgetStyle>;
