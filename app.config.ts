@@ -18,7 +18,11 @@ const config: ExpoConfig = {
   backgroundColor: GROUND,
   icon: './assets/icon.png',
   updates: { enabled: false },
-  ios: { bundleIdentifier: APP_ID, supportsTablet: true },
+  ios: {
+    bundleIdentifier: APP_ID,
+    appleTeamId: process.env.LIVES_APPLE_TEAM_ID,
+    supportsTablet: true,
+  },
   android: {
     package: APP_ID,
     allowBackup: false,
@@ -59,6 +63,7 @@ const config: ExpoConfig = {
       'expo-notifications',
       { icon: './assets/notification-icon.png', color: GROUND },
     ],
+    ...(hasExtras ? ['./plugins/withWidgets'] : []),
   ],
 };
 

@@ -1,0 +1,60 @@
+import { readdirSync, readFileSync } from 'node:fs';
+import path from 'node:path';
+import kotlin from '@ast-grep/lang-kotlin';
+import swift from '@ast-grep/lang-swift';
+import { parse, registerDynamicLanguage, type SgNode } from '@ast-grep/napi';
+import { STORE_OUTCOMES } from '../../src/services/billing/storeBridge';
+import { REPOSITORY } from './prebuild';
+
+registerDynamicLanguage({ kotlin, swift });
+
+const SOURCES = ['modules', 'plugins', 'targets']
+  .flatMap((folder) =>
+    readdirSync(path.join(REPOSITORY, folder), {
+      recursive: true,
+      encoding: 'utf8',
+    }).map((file) => path.join(folder, file))
+  )
+  .filter((file) => /\.(swift|kt)$/.test(file) && !/\/build\//.test(file));
+
+const read = (file: string) =>
+  readFileSync(path.join(REPOSITORY, file), 'utf8');
+
+// The parser marks what it cannot read as ERROR, and makes up a missing token
+// as a node with no text.
+const faultsUnder = (node: SgNode): string[] =>
+  node.kind() === 'ERROR' || (node.text() === '' && node.isLeaf())
+    ? [`line ${node.range().start.line + 1}: ${node.kind()} ${node.text()}`]
+    : node.children().flatMap(faultsUnder);
+
+const syntaxFaults = (file: string, source: string) =>
+  faultsUnder(parse(file.endsWith('.kt') ? 'kotlin' : 'swift', source).root());
+
+test.each(SOURCES)('%s parses, and would not with a brace lost', (file) => {
+  const source = read(file);
+  expect(syntaxFaults(file, source)).toEqual([]);
+  expect(syntaxFaults(file, source.replace(/\}\s*$/, ''))).not.toEqual([]);
+});
+
+test.each(['swift', 'kt'])(
+  'StoreBillingModule.%s uses the names that TypeScript expects',
+  (extension) => {
+    const source = read(
+      SOURCES.find((file) => file.endsWith(`StoreBillingModule.${extension}`))!
+    );
+    const functions = [...source.matchAll(/AsyncFunction\("(\w+)"\)/g)];
+    expect(functions.map(([, name]) => name)).toEqual([
+      'getProducts',
+      'getPurchases',
+      'purchase',
+      'sync',
+    ]);
+    expect(source).toContain('Name("StoreBilling")');
+    expect(source).toContain('Events("onPurchasesChanged")');
+    const keys = ['productId', 'price', 'trialPeriod'];
+    if (extension === 'swift') keys.push('expiresAtMs', 'isTrial');
+    for (const word of [...keys, ...STORE_OUTCOMES]) {
+      expect(source).toContain(`"${word}"`);
+    }
+  }
+);
