@@ -7,7 +7,13 @@ import { defineConfig, globalIgnores } from 'eslint/config';
 import globals from 'globals';
 import typescript from 'typescript-eslint';
 
-const TESTS = ['**/*.test.{ts,tsx}', 'test/**', 'e2e/**', 'bench/**'];
+const TESTS = [
+  '**/*.test.{ts,tsx}',
+  'test/**',
+  'e2e/**',
+  'bench/**',
+  'playwright.config.ts',
+];
 
 const LAYERS_OUT_OF_REACH = {
   screens: ['storage'],
@@ -134,6 +140,6 @@ export default defineConfig(
       'react-hooks/rules-of-hooks': 'off',
     },
   },
-  { files: ['**/*.{js,mjs}'], languageOptions: { globals: globals.node } },
+  { files: ['**/*.{js,cjs,mjs}'], languageOptions: { globals: globals.node } },
   prettier
 );

@@ -56,3 +56,15 @@ const TIMESTAMP =
 
 export const isTimestamp = (text: string): boolean =>
   TIMESTAMP.test(text) && isCalendarDate(dayOf(text));
+
+/** An untouched day and time keep their offset. Null while either is incomplete. */
+export const movedTo = (
+  at: Timestamp,
+  day: CalendarDate,
+  time: string
+): Timestamp | null => {
+  if (day === dayOf(at) && time === clockTimeOf(at)) return at;
+  return isTimestamp(`${day}T${time}:00Z`)
+    ? toTimestamp(toLocalDate(day, time))
+    : null;
+};

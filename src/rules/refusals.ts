@@ -1,4 +1,4 @@
-import { dayOf, instantOf } from './dates';
+import { dayOf, instantOf, isCalendarDate } from './dates';
 import { isTurningPoint, type Moment } from './lives';
 import type { CalendarDate, LifeEvent, Person, Timestamp } from './types';
 
@@ -66,11 +66,14 @@ export const maxLivesRefusal = (
 ): Refusal => {
   if (person.status === 'gameOver')
     return 'The number of lives is locked while none are left';
-  return replayedLives === 0 ? 'That would leave no lives' : null;
+  return replayedLives === 0 ? 'Too few would leave no lives' : null;
 };
 
 export const startDateRefusal = (
   startDate: CalendarDate,
   today: CalendarDate
-): Refusal =>
-  startDate > today ? 'The start date cannot be in the future' : null;
+): Refusal => {
+  if (!isCalendarDate(startDate) || startDate < '1900')
+    return 'Pick a start date';
+  return startDate > today ? 'The start date cannot be in the future' : null;
+};

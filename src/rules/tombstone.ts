@@ -1,4 +1,4 @@
-import { daysTogether } from './dates';
+import { daysTogether, isCalendarDate } from './dates';
 import type { Refusal } from './refusals';
 import { textRefusal, tidyText } from './text';
 import type { CalendarDate, Person, Timestamp, Tombstone } from './types';
@@ -13,20 +13,27 @@ export const latestEndDate = (
   today: CalendarDate
 ): CalendarDate => (today < person.startDate ? person.startDate : today);
 
+export const endDateRefusal = (
+  person: Person,
+  endDate: CalendarDate,
+  today: CalendarDate
+): Refusal => {
+  if (!isCalendarDate(endDate)) return 'Pick an end date';
+  if (endDate < person.startDate)
+    return 'The end date is before the start date';
+  return endDate > latestEndDate(person, today)
+    ? 'The end date cannot be in the future'
+    : null;
+};
+
 export const inscriptionRefusal = (
   person: Person,
   inscription: Inscription,
   today: CalendarDate
-): Refusal => {
-  if (inscription.endDate < person.startDate)
-    return 'The end date is before the start date';
-  if (inscription.endDate > latestEndDate(person, today))
-    return 'The end date cannot be in the future';
-  return (
-    textRefusal('cause', inscription.cause) ??
-    textRefusal('epitaph', inscription.epitaph)
-  );
-};
+): Refusal =>
+  endDateRefusal(person, inscription.endDate, today) ??
+  textRefusal('cause', inscription.cause) ??
+  textRefusal('epitaph', inscription.epitaph);
 
 export const carveTombstone = (
   person: Person,

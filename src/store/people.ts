@@ -1,7 +1,7 @@
 import { randomUUID } from 'expo-crypto';
 import { toCalendarDate, toTimestamp } from '../rules/dates';
 import { FREE_PEOPLE_LIMIT } from '../rules/freeLimit';
-import { freshStanding, replayLives } from '../rules/lives';
+import { DEFAULT_MAX_LIVES, freshStanding, replayLives } from '../rules/lives';
 import {
   maxLivesRefusal,
   startDateRefusal,
@@ -17,7 +17,8 @@ import { commit, refuseIf, type Draft, type Result } from './commit';
 import { dropUnusedCauses } from './draftCauses';
 import { replayPerson } from './draftEvents';
 import { personIn, putPerson, setPinned } from './draftPeople';
-import { selectHasRoom } from './selectors';
+import { selectHasRoom, selectPerson } from './selectors';
+import type { AppState } from './state';
 
 export interface PersonForm extends Pick<
   Person,
@@ -25,6 +26,22 @@ export interface PersonForm extends Pick<
 > {
   pinned: boolean;
 }
+
+/** The form as saved, or as it starts for a new person. */
+export const selectPersonForm = (
+  state: AppState,
+  personId: string | undefined
+): PersonForm => {
+  const person = selectPerson(state, personId);
+  return {
+    name: person?.name ?? '',
+    startDate: person?.startDate ?? state.today,
+    maxLives: person?.maxLives ?? DEFAULT_MAX_LIVES,
+    contactId: person?.contactId ?? null,
+    nicknameSync: person?.nicknameSync ?? false,
+    pinned: state.settings.pinnedPersonId === personId,
+  };
+};
 
 export const roomRefusal = (draft: Draft): Refusal =>
   selectHasRoom(draft)

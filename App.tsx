@@ -1,0 +1,58 @@
+import { ActionSheetProvider } from '@expo/react-native-action-sheet';
+import { hide as hideSplash } from 'expo-splash-screen';
+import { useEffect, useState, type ReactElement } from 'react';
+import { Platform } from 'react-native';
+import {
+  initialWindowMetrics,
+  SafeAreaProvider,
+} from 'react-native-safe-area-context';
+import { LayerHost } from './src/components/layers/LayerHost';
+import { Confetti } from './src/components/lives/Confetti';
+import { Navigation } from './src/navigation/Navigation';
+import { LoadFailureScreen } from './src/screens/LoadFailureScreen';
+import { OnboardingScreen } from './src/screens/OnboardingScreen';
+import { coverInAppSwitcher } from './src/services/appSwitcherCover';
+import { useSetting } from './src/store/selectors';
+import { useStore } from './src/store/state';
+import { Themed } from './src/theme/context';
+
+const FirstScreen = (): ReactElement | null => {
+  const phase = useStore((state) => state.phase);
+  const onboarded = useSetting('onboarded');
+  if (phase === 'loading') return null;
+  if (phase !== 'ready') return <LoadFailureScreen failure={phase} />;
+  return onboarded ? <Navigation /> : <OnboardingScreen />;
+};
+
+/** Draws nothing until `started`, so the wrong theme or font never flashes. */
+export const App = ({
+  started,
+}: {
+  started: Promise<unknown>;
+}): ReactElement | null => {
+  const theme = useSetting('theme');
+  const [ready, setReady] = useState(false);
+
+  useEffect(() => {
+    coverInAppSwitcher();
+    void started.then(() => setReady(true));
+  }, [started]);
+
+  useEffect(() => {
+    if (ready) hideSplash();
+  }, [ready]);
+
+  if (!ready) return null;
+  return (
+    <SafeAreaProvider initialMetrics={initialWindowMetrics}>
+      <ActionSheetProvider useNativeDriver={Platform.OS !== 'web'}>
+        <Themed name={theme}>
+          <LayerHost>
+            <FirstScreen />
+            <Confetti />
+          </LayerHost>
+        </Themed>
+      </ActionSheetProvider>
+    </SafeAreaProvider>
+  );
+};

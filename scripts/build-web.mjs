@@ -1,0 +1,4 @@
+import { exportWeb, installPackages } from './tools.mjs';
+
+installPackages();
+exportWeb(process.argv[2]);

@@ -1,0 +1,4 @@
+import { installPackages, run } from './tools.mjs';
+
+installPackages();
+run('expo', 'start', '--web', ...process.argv.slice(2));

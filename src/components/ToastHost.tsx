@@ -1,0 +1,113 @@
+import { useEffect, type ReactElement } from 'react';
+import { AccessibilityInfo, Animated, Platform, View } from 'react-native';
+import { announce } from '../services/announce';
+import { useAllows } from '../store/selectors';
+import { themedStyles } from '../theme/context';
+import { centered, column, GUTTER, row, size, space } from '../theme/scale';
+import { keyframes, useEntrance } from './motion';
+import { Text } from './Text';
+import { hideToast, useToast, type Toast } from './toast';
+import { Touchable } from './Touchable';
+
+const SHOWN_MS = { plain: 3500, withActions: 8000, withScreenReader: 30_000 };
+
+const timeToRead = async ({ actions }: Toast): Promise<number> => {
+  if (!actions) return SHOWN_MS.plain;
+  // A browser cannot tell, and always answers yes.
+  const listening =
+    Platform.OS !== 'web' && (await AccessibilityInfo.isScreenReaderEnabled());
+  return listening ? SHOWN_MS.withScreenReader : SHOWN_MS.withActions;
+};
+
+const ToastView = ({ toast }: { toast: Toast }): ReactElement => {
+  const styles = useStyles();
+  const entrance = useEntrance();
+  const jokesAllowed = useAllows('jokes');
+
+  useEffect(() => {
+    announce([toast.message, toast.detail].filter(Boolean).join('. '));
+    const timer = timeToRead(toast).then((ms) => setTimeout(hideToast, ms));
+    return () => void timer.then(clearTimeout);
+  }, [toast]);
+
+  return (
+    <Animated.View
+      style={[
+        styles.toast,
+        {
+          transform: [
+            { translateY: keyframes(entrance, { 0: space.l, 1: 0 }) },
+          ],
+        },
+      ]}
+    >
+      <View style={styles.words}>
+        <Text variant="label" tone="ground">
+          {toast.message}
+        </Text>
+        {toast.detail !== undefined && (
+          <Text variant="caption" tone="ground">
+            {toast.detail}
+          </Text>
+        )}
+        {toast.joke !== undefined && jokesAllowed && (
+          <Text testID="joke" variant="caption" tone="ground">
+            {toast.joke}
+          </Text>
+        )}
+      </View>
+      {toast.actions?.map(({ label, onPress }) => (
+        <Touchable
+          key={label}
+          onPress={() => {
+            hideToast();
+            onPress();
+          }}
+          style={styles.action}
+        >
+          <Text variant="label" tone="ground" style={styles.actionLabel}>
+            {label}
+          </Text>
+        </Touchable>
+      ))}
+    </Animated.View>
+  );
+};
+
+export const ToastHost = ({
+  bottomInset,
+}: {
+  bottomInset: number;
+}): ReactElement => {
+  const styles = useStyles();
+  const toast = useToast();
+  return (
+    <View
+      aria-live="polite"
+      style={[styles.host, { bottom: bottomInset + space.m }]}
+    >
+      {toast && <ToastView toast={toast} />}
+    </View>
+  );
+};
+
+const useStyles = themedStyles(({ colors, radius, raised }) => ({
+  host: {
+    ...column,
+    position: 'absolute',
+    paddingHorizontal: GUTTER,
+    pointerEvents: 'box-none',
+  },
+  toast: {
+    ...row,
+    ...raised,
+    flexWrap: 'wrap',
+    minHeight: size.button,
+    paddingHorizontal: space.m,
+    borderRadius: radius.sheet,
+    backgroundColor: colors.text,
+  },
+  words: { flexGrow: 1, maxWidth: '100%', padding: space.s },
+  action: { ...centered, minHeight: size.target, paddingHorizontal: space.s },
+  actionLabel: { textDecorationLine: 'underline' },
+}));

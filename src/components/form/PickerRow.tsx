@@ -1,0 +1,19 @@
+import type { ReactElement } from 'react';
+import { Row } from '../Row';
+import { DateTimeInput } from './DateTimeInput';
+import type { PickerProps } from './pickerProps';
+
+/** A labelled date or time. A problem takes the caption's place. */
+export const PickerRow = ({
+  problem = null,
+  ...picker
+}: PickerProps & { problem?: string | null }): ReactElement => (
+  <Row
+    icon={picker.mode === 'date' ? 'calendar' : 'clock'}
+    label={picker.label}
+    caption={problem ?? undefined}
+    tone={problem === null ? 'text' : 'loss'}
+  >
+    <DateTimeInput {...picker} />
+  </Row>
+);

@@ -1,0 +1,29 @@
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import type { Person } from '../../rules/types';
+import { space } from '../../theme/scale';
+import { Text } from '../Text';
+
+interface LivesCountProps extends Pick<Person, 'lives' | 'maxLives'> {
+  variant: 'hero' | 'heading';
+}
+
+/** "3.5 of 5". A screen reader hears it from the picture of the lives. */
+export const LivesCount = ({
+  lives,
+  maxLives,
+  variant,
+}: LivesCountProps): ReactElement => (
+  <View aria-hidden style={styles.count}>
+    <Text variant={variant}>{lives}</Text>
+    <Text
+      variant="unit"
+      tone="secondText"
+      maxScale={1.3}
+    >{`of ${maxLives}`}</Text>
+  </View>
+);
+
+const styles = StyleSheet.create({
+  count: { flexDirection: 'row', alignItems: 'baseline', gap: space.s },
+});

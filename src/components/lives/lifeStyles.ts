@@ -1,0 +1,48 @@
+import type { LifeStyle } from '../../rules/types';
+
+export interface Size {
+  width: number;
+  height: number;
+}
+
+interface LifeStyleFacts {
+  label: string;
+  /** The colour that it throws on the stage, and of its sparks. */
+  light: string;
+  drawing: Size;
+  sprite: Size;
+}
+
+const TALL_SPRITE = { width: 14, height: 24 };
+const WIDE_SPRITE = { width: 21, height: 24 };
+const SQUARE = { width: 120, height: 120 };
+
+export const LIFE_STYLE_FACTS: Record<LifeStyle, LifeStyleFacts> = {
+  matches: {
+    label: 'Matches',
+    light: '#FF8F24',
+    drawing: { width: 72, height: 120 },
+    sprite: TALL_SPRITE,
+  },
+  chips: {
+    label: 'Chips',
+    light: '#4D86FF',
+    drawing: SQUARE,
+    sprite: WIDE_SPRITE,
+  },
+  wine: {
+    label: 'Wine',
+    light: '#E5395B',
+    drawing: { width: 76, height: 120 },
+    sprite: TALL_SPRITE,
+  },
+  rubies: {
+    label: 'Rubies',
+    light: '#FF3B68',
+    drawing: SQUARE,
+    sprite: WIDE_SPRITE,
+  },
+};
+
+export const artBox = (lifeStyle: LifeStyle, pixelated: boolean): Size =>
+  LIFE_STYLE_FACTS[lifeStyle][pixelated ? 'sprite' : 'drawing'];

@@ -1,0 +1,75 @@
+import type { ReactElement, ReactNode } from 'react';
+import { ScrollView, useWindowDimensions, View } from 'react-native';
+import { themedStyles, useTheme } from '../../theme/context';
+import { useContentWidth } from '../../theme/layout';
+import { centered, column, GUTTER, space } from '../../theme/scale';
+import { Stage } from '../Stage';
+import { Text } from '../Text';
+import type { Panel } from './panels';
+
+const PICTURE_SHARE_OF_WINDOW = 0.28;
+
+export const IntroPanel = ({
+  panel,
+  header,
+}: {
+  panel: Panel;
+  header: ReactNode;
+}): ReactElement => {
+  const styles = useStyles();
+  const { pixelated } = useTheme();
+  const width = useContentWidth();
+  const height = Math.round(
+    useWindowDimensions().height * PICTURE_SHARE_OF_WINDOW
+  );
+  const { Picture, headline, stressed, body } = panel;
+  return (
+    <ScrollView bounces={false} contentContainerStyle={styles.panel}>
+      <Stage style={styles.stage}>
+        {header}
+        <View style={styles.picture}>
+          <Picture width={width} height={height} />
+        </View>
+      </Stage>
+      <View aria-live="polite" style={styles.words}>
+        <Text role="heading" aria-level={1} variant="title" center>
+          {pixelated
+            ? headline + stressed
+            : [
+                headline,
+                <Text key={stressed} variant="title" style={styles.stressed}>
+                  {stressed}
+                </Text>,
+              ]}
+        </Text>
+        <Text tone="secondText" center>
+          {body}
+        </Text>
+      </View>
+    </ScrollView>
+  );
+};
+
+const useStyles = themedStyles(({ radius, type }) => ({
+  panel: { flexGrow: 1 },
+  stage: {
+    flexGrow: 2,
+    borderBottomLeftRadius: radius.sheet,
+    borderBottomRightRadius: radius.sheet,
+  },
+  picture: {
+    ...centered,
+    flexGrow: 1,
+    gap: space.l,
+    padding: GUTTER,
+    paddingTop: 0,
+  },
+  words: {
+    ...column,
+    flexGrow: 1,
+    justifyContent: 'center',
+    gap: space.m,
+    padding: space.xxl,
+  },
+  stressed: { fontFamily: type.epitaph.fontFamily },
+}));

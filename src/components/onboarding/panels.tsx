@@ -1,0 +1,175 @@
+import {
+  useEffect,
+  useState,
+  type ComponentType,
+  type ReactElement,
+} from 'react';
+import { View } from 'react-native';
+import { formatDelta } from '../../rules/wording';
+import { themedStyles } from '../../theme/context';
+import { centered, row, space } from '../../theme/scale';
+import type { Tone } from '../../theme/theme';
+import { Icon, type IconName } from '../icons/Icon';
+import { LifeArt } from '../lives/LifeArt';
+import type { Size } from '../lives/lifeStyles';
+import { Backdrop } from '../lives/Backdrop';
+import { LivesRow } from '../lives/LivesRow';
+import { mayMove } from '../motion';
+import { Text } from '../Text';
+
+const DEMO_BEAT_MS = 1400;
+
+const Tag = ({
+  icon,
+  label,
+  value,
+  tone,
+}: {
+  icon?: IconName;
+  label: string;
+  value?: string;
+  tone: Tone;
+}): ReactElement => {
+  const styles = useStyles();
+  return (
+    <View accessible style={styles.tag}>
+      {icon && <Icon name={icon} size="small" tone={tone} />}
+      <Text variant="label" style={styles.shrink}>
+        {label}
+      </Text>
+      {value !== undefined && (
+        <Text variant="label" tone={tone}>
+          {value}
+        </Text>
+      )}
+    </View>
+  );
+};
+
+const LivesPicture = ({ width, height }: Size): ReactElement => {
+  const styles = useStyles();
+  const side = Math.min(width * 0.52, height);
+  const small = { width: side * 0.42, height: side * 0.42 };
+  return (
+    <>
+      <View aria-hidden style={[centered, { width, height }]}>
+        <Backdrop lifeStyle="rubies" width={width} height={height} />
+        <View style={styles.gems}>
+          <LifeArt lifeStyle="rubies" state="half" {...small} />
+          <LifeArt lifeStyle="rubies" state="full" width={side} height={side} />
+          <LifeArt lifeStyle="rubies" state="spent" {...small} />
+        </View>
+      </View>
+      <View style={styles.tags}>
+        <Tag label="Fight" value={formatDelta(-0.5)} tone="loss" />
+        <Tag label="Big fight" value={formatDelta(-1)} tone="loss" />
+        <Tag label="Good day" value={formatDelta(1)} tone="gain" />
+      </View>
+    </>
+  );
+};
+
+const SwipesPicture = (size: Size): ReactElement => {
+  const styles = useStyles();
+  const [lives, setLives] = useState(2.5);
+  useEffect(() => {
+    if (!mayMove()) return;
+    const timers = [2, 3].map((next, beat) =>
+      setTimeout(() => setLives(next), (beat + 0.5) * DEMO_BEAT_MS)
+    );
+    return () => timers.forEach(clearTimeout);
+  }, []);
+  return (
+    <>
+      <LivesRow lives={lives} maxLives={3} {...size} />
+      <View style={styles.tags}>
+        <Tag icon="down" label="Down: a fight" tone="loss" />
+        <Tag icon="up" label="Up: a good day" tone="gain" />
+      </View>
+    </>
+  );
+};
+
+const PROMISES: { icon: IconName; text: string }[] = [
+  { icon: 'lock', text: 'No account, no server, no tracking' },
+  { icon: 'phone', text: 'Kept out of cloud backups, so export your own' },
+  { icon: 'hidden', text: 'No name shows outside the app unless you ask' },
+  {
+    icon: 'shield',
+    text: 'Log “I felt unsafe” and helplines are one tap away',
+  },
+];
+
+const PrivacyPicture = ({ width }: Size): ReactElement => {
+  const styles = useStyles();
+  return (
+    <View style={[styles.promises, { width }]}>
+      {PROMISES.map(({ icon, text }) => (
+        <View key={icon} style={styles.promise}>
+          <Icon name={icon} size="large" tone="gain" />
+          <Text variant="label" style={styles.shrink}>
+            {text}
+          </Text>
+        </View>
+      ))}
+    </View>
+  );
+};
+
+export interface Panel {
+  Picture: ComponentType<Size>;
+  headline: string;
+  /** The headline's last word, which is stressed. */
+  stressed: string;
+  body: string;
+}
+
+export const PANELS: Panel[] = [
+  {
+    Picture: LivesPicture,
+    headline: 'Everyone gets\na few ',
+    stressed: 'lives',
+    body: 'Give someone three, five, seven or ten. Fights cost lives. Good days win them back.',
+  },
+  {
+    Picture: SwipesPicture,
+    headline: 'Log it with\none ',
+    stressed: 'swipe',
+    body: 'At zero it is game over, and you decide: one last chance, or the archive.',
+  },
+  {
+    Picture: PrivacyPicture,
+    headline: 'It stays on\nthis ',
+    stressed: 'phone',
+    body: 'Lives has no lock of its own. Anyone who can unlock your phone can open it and read it.',
+  },
+];
+
+const useStyles = themedStyles(({ colors, radius }) => ({
+  gems: { flexDirection: 'row', alignItems: 'flex-end' },
+  tags: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    justifyContent: 'center',
+    gap: space.s,
+    maxWidth: '100%',
+  },
+  tag: {
+    ...row,
+    gap: space.xs,
+    maxWidth: '100%',
+    paddingHorizontal: space.m,
+    paddingVertical: space.s,
+    borderRadius: radius.row,
+    backgroundColor: colors.card,
+  },
+  shrink: { flexShrink: 1 },
+  promises: { gap: space.s },
+  promise: {
+    ...row,
+    gap: space.m,
+    padding: space.l,
+    borderRadius: radius.row,
+    backgroundColor: colors.card,
+  },
+}));

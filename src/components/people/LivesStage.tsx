@@ -1,0 +1,58 @@
+import { useMemo, type ReactElement } from 'react';
+import { Animated, StyleSheet, useWindowDimensions, View } from 'react-native';
+import { GestureDetector } from 'react-native-gesture-handler';
+import type { Person } from '../../rules/types';
+import { useContentWidth, useLargeText } from '../../theme/layout';
+import { space } from '../../theme/scale';
+import { LivesCount } from '../lives/LivesCount';
+import { LivesRow } from '../lives/LivesRow';
+import { SwipeHint } from './SwipeHint';
+import { useStageSwipe } from './useStageSwipe';
+
+const LIVES_SHARE_OF_WINDOW = { plain: 0.18, largeText: 0.13 };
+const MAX_LIVES_HEIGHT = 200;
+
+/** The fixed part of Person Detail, and the only part that takes swipes. */
+export const LivesStage = ({ person }: { person: Person }): ReactElement => {
+  const { id, name, lives, maxLives, status } = person;
+  const width = useContentWidth();
+  const share = LIVES_SHARE_OF_WINDOW[useLargeText() ? 'largeText' : 'plain'];
+  const height = Math.min(
+    MAX_LIVES_HEIGHT,
+    Math.round(useWindowDimensions().height * share)
+  );
+  const enabled = status === 'active' || status === 'lastChance';
+  const full = lives === maxLives;
+  const { gesture, offset, armed } = useStageSwipe({
+    personId: id,
+    enabled,
+    full,
+  });
+  const following = useMemo(
+    () => [styles.lives, { transform: [{ translateY: offset }] }],
+    [offset]
+  );
+
+  return (
+    <GestureDetector gesture={gesture}>
+      <View testID="lives-stage" collapsable={false} style={styles.stage}>
+        <Animated.View style={following}>
+          <LivesRow
+            name={name}
+            lives={lives}
+            maxLives={maxLives}
+            width={width}
+            height={height}
+          />
+        </Animated.View>
+        <LivesCount lives={lives} maxLives={maxLives} variant="hero" />
+        {enabled && <SwipeHint armed={armed} full={full} />}
+      </View>
+    </GestureDetector>
+  );
+};
+
+const styles = StyleSheet.create({
+  stage: { alignItems: 'center', paddingBottom: space.m },
+  lives: { alignItems: 'center' },
+});

@@ -1,0 +1,117 @@
+import { memo, type ReactElement } from 'react';
+import { View } from 'react-native';
+import { navigator } from '../../navigation/routes';
+import type { Status } from '../../rules/types';
+import { useIsLocked, useSafetyMode } from '../../store/selectors';
+import { themedStyles } from '../../theme/context';
+import { centered, size, space } from '../../theme/scale';
+import type { Tone } from '../../theme/theme';
+import { Icon, type IconName } from '../icons/Icon';
+import { openUpsell } from '../paid/UpsellSheet';
+import { Text } from '../Text';
+import { Touchable } from '../Touchable';
+import { useOnePress } from '../useSave';
+import { UNSAFE_LABEL } from './fightChoices';
+import { openFightSheet } from './FightSheet';
+import { logAtOnce, logUnsafe } from './logging';
+
+interface ActionProps {
+  icon: IconName;
+  tone?: Tone;
+  label: string;
+  onPress: () => void;
+}
+
+const Action = ({ icon, tone, label, onPress }: ActionProps): ReactElement => {
+  const styles = useStyles();
+  return (
+    <Touchable
+      aria-label={label}
+      pressedScale={0.9}
+      onPress={onPress}
+      style={styles.action}
+    >
+      <View style={styles.disc}>
+        <Icon name={icon} size="large" tone={tone} solid={tone !== undefined} />
+      </View>
+      <Text variant="label" center maxScale={1.6}>
+        {label}
+      </Text>
+    </Touchable>
+  );
+};
+
+const PLAYFUL = {
+  fight: { icon: 'fight', tone: 'loss' },
+  goodDay: { icon: 'goodDay', tone: 'gain' },
+} as const;
+const PLAIN = { fight: { icon: 'remove' }, goodDay: { icon: 'add' } } as const;
+
+/** A button for every swipe. The way to help is here whatever the status. */
+export const PersonActions = memo(function PersonActions({
+  personId,
+  status,
+}: {
+  personId: string;
+  status: Status;
+}): ReactElement {
+  const styles = useStyles();
+  const icons = useSafetyMode() ? PLAIN : PLAYFUL;
+  const locked = useIsLocked(personId);
+  const pressGoodDay = useOnePress();
+  const pressUnsafe = useOnePress();
+  const hasLives = status === 'active' || status === 'lastChance';
+
+  return (
+    <View style={styles.actions}>
+      {hasLives && !locked && (
+        <>
+          <Action
+            {...icons.fight}
+            label="Fight"
+            onPress={() => openFightSheet(personId)}
+          />
+          <Action
+            {...icons.goodDay}
+            label="Good day"
+            onPress={() =>
+              pressGoodDay(() => logAtOnce(personId, { kind: 'goodDay' }))
+            }
+          />
+        </>
+      )}
+      {hasLives && locked && (
+        <Action icon="lock" label="Unlock" onPress={openUpsell} />
+      )}
+      {status === 'gameOver' && (
+        <Action
+          icon="heart"
+          label="Decide"
+          onPress={() => navigator.navigate('GameOver', { personId })}
+        />
+      )}
+      <Action
+        icon="shield"
+        label={UNSAFE_LABEL}
+        onPress={() => pressUnsafe(() => logUnsafe(personId))}
+      />
+    </View>
+  );
+});
+
+const useStyles = themedStyles(({ colors, radius, raised }) => ({
+  actions: {
+    flexDirection: 'row',
+    justifyContent: 'center',
+    paddingTop: space.l,
+  },
+  action: { alignItems: 'center', gap: space.s, width: '31%' },
+  disc: {
+    ...centered,
+    ...raised,
+    width: size.action,
+    height: size.action,
+    borderRadius: radius.pill,
+    backgroundColor: colors.card,
+  },
+}));

@@ -1,0 +1,69 @@
+import { memo, type ReactElement } from 'react';
+import { navigator } from '../../navigation/routes';
+import { daysTogether } from '../../rules/dates';
+import type { Person } from '../../rules/types';
+import { count } from '../../rules/wording';
+import { useToday, useTombstone } from '../../store/selectors';
+import { Header } from '../Header';
+import { useMenu } from '../layers/useMenu';
+import { RoundButton } from '../RoundButton';
+import { Text } from '../Text';
+import { nameVariant } from './nameVariant';
+import { useStatusLabel } from './useStatusLabel';
+
+type PersonHeaderProps = Pick<Person, 'id' | 'name' | 'status' | 'startDate'>;
+
+export const PersonHeader = memo(function PersonHeader({
+  id: personId,
+  name,
+  status,
+  startDate,
+}: PersonHeaderProps): ReactElement {
+  const showMenu = useMenu();
+  const today = useToday();
+  const days = useTombstone(personId)?.days ?? daysTogether(startDate, today);
+  const showMore = (): void =>
+    showMenu({
+      title: 'More',
+      items: [
+        {
+          label: 'Edit',
+          onPress: () => navigator.navigate('PersonForm', { personId }),
+        },
+        {
+          label: 'End relationship',
+          onPress: () => navigator.navigate('WriteTombstone', { personId }),
+        },
+      ],
+    });
+
+  return (
+    <Header
+      left={
+        <RoundButton
+          icon="back"
+          label="Back"
+          onPress={() => navigator.goBack()}
+        />
+      }
+      right={
+        status !== 'archived' && (
+          <RoundButton icon="more" label="More" onPress={showMore} />
+        )
+      }
+    >
+      <Text
+        role="heading"
+        aria-level={1}
+        variant={nameVariant(name)}
+        center
+        maxScale={1.25}
+      >
+        {name}
+      </Text>
+      <Text variant="caption" tone="secondText" center maxScale={1.25}>
+        {`${useStatusLabel(status)} · ${count(days, 'day')} together`}
+      </Text>
+    </Header>
+  );
+});

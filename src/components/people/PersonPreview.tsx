@@ -1,0 +1,54 @@
+import type { ReactElement } from 'react';
+import { describeLives } from '../../rules/wording';
+import { themedStyles, useTheme } from '../../theme/context';
+import { useContentWidth } from '../../theme/layout';
+import { space } from '../../theme/scale';
+import { LivesRow } from '../lives/LivesRow';
+import { Stage } from '../Stage';
+import { Text } from '../Text';
+import { nameVariant } from './nameVariant';
+
+const LIVES_HEIGHT = 112;
+
+interface PersonPreviewProps {
+  name: string;
+  lives: number;
+  maxLives: number;
+}
+
+/** The person as the form would save them. */
+export const PersonPreview = ({
+  name,
+  lives,
+  maxLives,
+}: PersonPreviewProps): ReactElement => {
+  const styles = useStyles();
+  const { edge } = useTheme();
+  const width = useContentWidth() - 2 * edge;
+  return (
+    <Stage aria-hidden style={styles.preview}>
+      <LivesRow
+        lives={lives}
+        maxLives={maxLives}
+        width={width}
+        height={LIVES_HEIGHT}
+      />
+      <Text variant={nameVariant(name, 16)} center style={styles.name}>
+        {name || 'Someone new'}
+      </Text>
+      <Text variant="caption" tone="secondText" center>
+        {describeLives(lives, maxLives)}
+      </Text>
+    </Stage>
+  );
+};
+
+const useStyles = themedStyles(({ radius, raised }) => ({
+  preview: {
+    ...raised,
+    paddingTop: space.s,
+    paddingBottom: space.l,
+    borderRadius: radius.card,
+  },
+  name: { paddingHorizontal: space.l },
+}));

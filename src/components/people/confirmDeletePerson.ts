@@ -1,0 +1,22 @@
+import type { Person } from '../../rules/types';
+import { deletePerson } from '../../store/people';
+import { confirm } from '../layers/confirm';
+import { showToast } from '../toast';
+
+export const confirmDeletePerson = (
+  person: Person,
+  confirmLabel: string,
+  onDeleted: () => void
+): void =>
+  confirm({
+    title: `Delete ${person.name}?`,
+    message:
+      'This removes them and every moment and note that you logged. It cannot be undone.',
+    confirmLabel,
+    destructive: true,
+    action: () => deletePerson(person.id),
+    onDone: () => {
+      onDeleted();
+      showToast({ message: 'Deleted' });
+    },
+  });

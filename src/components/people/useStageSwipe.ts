@@ -1,0 +1,78 @@
+import { useMemo, useState } from 'react';
+import type { Animated } from 'react-native';
+import { Gesture, type PanGesture } from 'react-native-gesture-handler';
+import { feel } from '../../services/haptics';
+import { space } from '../../theme/scale';
+import { mayMove, spring, useAnimatedValue } from '../motion';
+import { openFightSheet } from './FightSheet';
+import { logAtOnce } from './logging';
+import { armedSwipe, committedSwipe, elastic, type Swipe } from './swipe';
+
+const REACH = { free: 44, resisting: 10 };
+
+interface StageSwipe {
+  gesture: PanGesture;
+  offset: Animated.Value;
+  /** What letting go now would do. */
+  armed: Swipe | null;
+}
+
+interface SwipeTarget {
+  personId: string;
+  enabled: boolean;
+  full: boolean;
+}
+
+const createGesture = (
+  { personId, enabled, full }: SwipeTarget,
+  offset: Animated.Value,
+  onArmed: (swipe: Swipe | null) => void
+): PanGesture => {
+  let armed: Swipe | null = null;
+  const arm = (next: Swipe | null): void => {
+    if (next === armed) return;
+    if (next !== null) feel('choice');
+    armed = next;
+    onArmed(next);
+  };
+
+  return Gesture.Pan()
+    .withTestId('stage-swipe')
+    .runOnJS(true)
+    .enabled(enabled)
+    .activeOffsetY([-space.s, space.s])
+    .onUpdate(({ translationY }) => {
+      if (mayMove())
+        offset.setValue(
+          elastic(
+            translationY,
+            full && translationY < 0 ? REACH.resisting : REACH.free
+          )
+        );
+      arm(armedSwipe(translationY));
+    })
+    .onEnd(({ translationY, velocityY }, completed) => {
+      const swipe = completed ? committedSwipe(translationY, velocityY) : null;
+      if (swipe === 'up') void logAtOnce(personId, { kind: 'goodDay' });
+      if (swipe === 'down') openFightSheet(personId);
+      if (swipe !== null) feel('swipe');
+    })
+    .onFinalize(() => {
+      arm(null);
+      spring(offset, 0);
+    });
+};
+
+export const useStageSwipe = ({
+  personId,
+  enabled,
+  full,
+}: SwipeTarget): StageSwipe => {
+  const offset = useAnimatedValue(0);
+  const [armed, setArmed] = useState<Swipe | null>(null);
+  const gesture = useMemo(
+    () => createGesture({ personId, enabled, full }, offset, setArmed),
+    [personId, enabled, full, offset]
+  );
+  return { gesture, offset, armed };
+};

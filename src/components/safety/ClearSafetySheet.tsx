@@ -1,0 +1,60 @@
+import { useState, type ReactElement } from 'react';
+import type { OutsideFeature } from '../../rules/safety';
+import { useOutsideFeatures } from '../../store/selectors';
+import { clearSafetyMode } from '../../store/settings';
+import { Button } from '../Button';
+import { Problem } from '../form/Problem';
+import { Group } from '../Group';
+import { SheetText } from '../layers/confirm';
+import { useLayer } from '../layers/LayerHost';
+import { Sheet } from '../layers/Sheet';
+import { SwitchRow } from '../Row';
+import { useSave } from '../useSave';
+import { OUTSIDE_FEATURE_LABELS } from './outsideFeatureLabels';
+import { openSafetyHelp } from './SafetyHelp';
+
+export const ClearSafetySheet = (): ReactElement => {
+  const { close } = useLayer();
+  const { save, problem } = useSave();
+  const paused = useOutsideFeatures();
+  const [resume, setResume] = useState<OutsideFeature[]>([]);
+
+  return (
+    <Sheet title="Clear safety mode?">
+      <SheetText>
+        The support strip goes, and jokes and ads can return. Helplines stay in
+        Settings, under Safety help.
+      </SheetText>
+      {paused.length > 0 && (
+        <Group footnote="These can show outside the app. Each stays off unless you resume it.">
+          {paused.map((feature) => (
+            <SwitchRow
+              key={feature}
+              label={`Resume ${OUTSIDE_FEATURE_LABELS[feature]}`}
+              value={resume.includes(feature)}
+              onChange={(on) =>
+                setResume(
+                  on
+                    ? [...resume, feature]
+                    : resume.filter((other) => other !== feature)
+                )
+              }
+            />
+          ))}
+        </Group>
+      )}
+      <Problem message={problem} />
+      <Button
+        label="Safety help"
+        icon="shield"
+        look="plain"
+        onPress={() => openSafetyHelp()}
+      />
+      <Button
+        label="Clear safety mode"
+        look="plain"
+        onPress={() => save(() => clearSafetyMode(resume), close)}
+      />
+    </Sheet>
+  );
+};

@@ -1,0 +1,56 @@
+import { useState, type ReactElement } from 'react';
+import { FlatList, StyleSheet, View } from 'react-native';
+import { searchRegions } from '../../rules/helplines';
+import { column, GUTTER, space } from '../../theme/scale';
+import { Input } from '../form/Input';
+import { FullLayer } from '../layers/FullLayer';
+import { useLayer } from '../layers/LayerHost';
+import { ActionRow } from '../Row';
+import { Text } from '../Text';
+
+export const RegionPicker = ({
+  onPick,
+}: {
+  onPick: (code: string) => void;
+}): ReactElement => {
+  const { close } = useLayer();
+  const [query, setQuery] = useState('');
+  return (
+    <FullLayer title="Country">
+      <View style={styles.search}>
+        <Input
+          label="Search countries"
+          placeholder="Search"
+          autoCorrect={false}
+          value={query}
+          onChangeText={setQuery}
+        />
+      </View>
+      <FlatList
+        data={searchRegions(query)}
+        keyExtractor={({ code }) => code}
+        keyboardShouldPersistTaps="handled"
+        initialNumToRender={14}
+        contentContainerStyle={column}
+        ListEmptyComponent={
+          <Text tone="secondText" center>
+            No country by that name. Try its English name.
+          </Text>
+        }
+        renderItem={({ item }) => (
+          <ActionRow
+            label={item.name}
+            onPress={() => {
+              close();
+              onPick(item.code);
+            }}
+          />
+        )}
+      />
+    </FullLayer>
+  );
+};
+
+const styles = StyleSheet.create({
+  search: { ...column, paddingHorizontal: GUTTER, paddingVertical: space.m },
+});

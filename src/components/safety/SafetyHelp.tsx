@@ -1,0 +1,118 @@
+import { useEffect, useState, type ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { helpFor } from '../../rules/helplines';
+import { deviceRegion } from '../../services/device';
+import type { Result } from '../../store/commit';
+import {
+  useOutsideFeatures,
+  useSafetyMode,
+  useSetting,
+} from '../../store/selectors';
+import { changeSettings } from '../../store/settings';
+import { centered, row, size, space } from '../../theme/scale';
+import { Button } from '../Button';
+import { Card } from '../Card';
+import { Problem } from '../form/Problem';
+import { Icon } from '../icons/Icon';
+import { FullLayer } from '../layers/FullLayer';
+import { openLayer } from '../layers/layers';
+import { ScrollBody } from '../ScrollBody';
+import { Text } from '../Text';
+import { Touchable } from '../Touchable';
+import { useOnePress } from '../useSave';
+import { OUTSIDE_FEATURE_LABELS } from './outsideFeatureLabels';
+import { RegionNumbers } from './RegionNumbers';
+import { RegionPicker } from './RegionPicker';
+
+/** The save of the moment that led here, which help does not wait for. */
+interface BackgroundSave {
+  result: Promise<Result<unknown>>;
+  retry: () => Promise<Result<unknown>>;
+}
+
+const FailedSave = ({ result, retry }: BackgroundSave): ReactElement | null => {
+  const onePress = useOnePress();
+  const [outcome, setOutcome] = useState<Result<unknown>>();
+  useEffect(() => void result.then(setOutcome), [result]);
+
+  if (outcome?.ok !== false) return null;
+  const tryAgain = async (): Promise<Result<unknown>> => {
+    const next = await retry();
+    setOutcome(next);
+    return next;
+  };
+  return (
+    <Card>
+      <Problem message={outcome.message} />
+      <Button
+        label="Try again"
+        look="outline"
+        onPress={() => onePress(tryAgain)}
+      />
+    </Card>
+  );
+};
+
+const Paused = (): ReactElement | null => {
+  const paused = useOutsideFeatures().map(
+    (feature) => OUTSIDE_FEATURE_LABELS[feature]
+  );
+  if (!useSafetyMode()) return null;
+  return (
+    <Text variant="caption" tone="secondText" style={styles.aside}>
+      Safety mode is on until you clear it in Settings. Jokes and ads are off.
+      {paused.length > 0 &&
+        ` Also paused, so that nothing shows outside the app: ${paused.join(', ')}.`}
+    </Text>
+  );
+};
+
+const SafetyHelp = ({ save }: { save?: BackgroundSave }): ReactElement => {
+  const remembered = useSetting('region');
+  // Held here too, so that the picker works while storage does not.
+  const [picked, setPicked] = useState<string>();
+  const help = helpFor(picked ?? remembered ?? deviceRegion());
+  const pick = (region: string): void => {
+    setPicked(region);
+    void changeSettings({ region });
+  };
+
+  return (
+    <FullLayer title="Safety help">
+      <ScrollBody>
+        <View style={styles.aside}>
+          <Text tone="secondText">You can talk to someone now.</Text>
+          <View style={styles.region}>
+            <Icon name="location" size="small" />
+            <Text>{help.regionName ?? 'Country not known'}</Text>
+            <Touchable
+              accessibilityHint="Picks another country"
+              onPress={() => openLayer(<RegionPicker onPick={pick} />)}
+              style={styles.change}
+            >
+              <Text variant="strong" style={styles.link}>
+                Change
+              </Text>
+            </Touchable>
+          </View>
+        </View>
+        <RegionNumbers
+          help={help}
+          afterEmergency={save && <FailedSave {...save} />}
+        />
+        <Paused />
+      </ScrollBody>
+    </FullLayer>
+  );
+};
+
+/** Needs no navigator and no database, so it opens from anywhere. */
+export const openSafetyHelp = (save?: BackgroundSave): void =>
+  openLayer(<SafetyHelp save={save} />);
+
+const styles = StyleSheet.create({
+  aside: { paddingHorizontal: space.xs },
+  region: { ...row, flexWrap: 'wrap', columnGap: space.xs },
+  change: { ...centered, minHeight: size.target, paddingHorizontal: space.s },
+  link: { textDecorationLine: 'underline' },
+});

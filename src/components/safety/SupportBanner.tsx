@@ -1,0 +1,52 @@
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+import { useSafetyMode } from '../../store/selectors';
+import { themedStyles } from '../../theme/context';
+import { column, GUTTER, row, size, space } from '../../theme/scale';
+import { Icon } from '../icons/Icon';
+import { RoundButton } from '../RoundButton';
+import { Text } from '../Text';
+import { Touchable } from '../Touchable';
+import { openSafetyHelp } from './SafetyHelp';
+
+// No name, no alarm colour and not the word "unsafe": anyone may see it.
+const SUPPORT = 'Support is one tap away';
+
+export const SupportBanner = (): ReactElement | null => {
+  const styles = useStyles();
+  if (!useSafetyMode()) return null;
+  return (
+    <View style={styles.margin}>
+      <Touchable onPress={() => openSafetyHelp()} style={styles.strip}>
+        <Icon name="shield" size="small" />
+        <Text variant="label" maxScale={1.4} style={styles.words}>
+          {SUPPORT}
+        </Text>
+        <Icon name="forward" size="small" />
+      </Touchable>
+    </View>
+  );
+};
+
+/** The way to help from a sheet, which covers the banner. */
+export const SupportButton = (): ReactElement | null =>
+  useSafetyMode() ? (
+    <RoundButton
+      icon="shield"
+      label={SUPPORT}
+      onPress={() => openSafetyHelp()}
+    />
+  ) : null;
+
+const useStyles = themedStyles(({ colors, radius }) => ({
+  margin: { ...column, paddingHorizontal: GUTTER, paddingTop: space.s },
+  strip: {
+    ...row,
+    gap: space.s,
+    minHeight: size.target,
+    paddingHorizontal: space.m,
+    borderRadius: radius.control,
+    backgroundColor: colors.inset,
+  },
+  words: { flex: 1 },
+}));

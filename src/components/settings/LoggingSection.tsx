@@ -1,0 +1,36 @@
+import type { ReactElement } from 'react';
+import { FIGHT_COSTS } from '../../rules/types';
+import { formatDelta } from '../../rules/wording';
+import { useSafetyMode, useSetting } from '../../store/selectors';
+import { Segmented } from '../form/Segmented';
+import { Group } from '../Group';
+import { Row, SwitchRow } from '../Row';
+import { saveSetting } from './saveSetting';
+
+export const LoggingSection = (): ReactElement => (
+  <Group title="Playing">
+    <Row icon="fight" label="Default fight cost">
+      <Segmented
+        label="Default fight cost"
+        value={useSetting('defaultFightCost')}
+        onChange={(defaultFightCost) => saveSetting({ defaultFightCost })}
+        segments={FIGHT_COSTS.map((cost) => ({
+          value: cost,
+          text: formatDelta(-cost),
+          label: cost === 1 ? 'One life' : 'Half a life',
+        }))}
+      />
+    </Row>
+    <SwitchRow
+      icon="joke"
+      label="Jokes"
+      caption={
+        useSafetyMode()
+          ? 'Paused by safety mode'
+          : 'A few dry lines, and confetti'
+      }
+      value={useSetting('jokesEnabled')}
+      onChange={(jokesEnabled) => saveSetting({ jokesEnabled })}
+    />
+  </Group>
+);

@@ -1,0 +1,112 @@
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { LIFE_STYLES, THEME_NAMES, type ThemeName } from '../../rules/types';
+import { useSetting } from '../../store/selectors';
+import type { SettingsChange } from '../../store/settings';
+import { Themed, THEMES } from '../../theme/context';
+import { useContentWidth, useLargeText } from '../../theme/layout';
+import { space } from '../../theme/scale';
+import { OptionCard } from '../form/OptionCard';
+import { Section } from '../Group';
+import { LIFE_STYLE_FACTS } from '../lives/lifeStyles';
+import { LivesRow } from '../lives/LivesRow';
+import { Stage } from '../Stage';
+import { Text } from '../Text';
+
+const THEME_LABELS: Record<ThemeName, string> = {
+  onyx: 'Black and ivory',
+  arcade: 'Arcade',
+};
+const SAMPLE_HEIGHT = 72;
+const CARD_FRAME = 2 * (space.xs + space.hair);
+
+const ThemeSample = ({
+  name,
+  width,
+}: {
+  name: ThemeName;
+  width: number;
+}): ReactElement => (
+  <Themed name={name}>
+    <View
+      style={[
+        styles.themeSample,
+        { backgroundColor: THEMES[name].page.colors.ground },
+      ]}
+    >
+      <Text variant="heading" maxScale={1}>
+        Lives
+      </Text>
+    </View>
+    <Stage>
+      <LivesRow lives={2} maxLives={2} width={width} height={SAMPLE_HEIGHT} />
+    </Stage>
+  </Themed>
+);
+
+/** The theme and the life style, each shown as it would look. */
+export const LookPickers = ({
+  onChange,
+}: {
+  onChange: (change: SettingsChange) => void;
+}): ReactElement => {
+  const theme = useSetting('theme');
+  const chosenStyle = useSetting('lifeStyle');
+  const contentWidth = useContentWidth();
+  const width = useLargeText()
+    ? contentWidth
+    : Math.floor((contentWidth - space.m) / 2);
+  const sampleWidth = width - CARD_FRAME;
+
+  return (
+    <>
+      <Section title="Theme">
+        <View role="radiogroup" aria-label="Theme" style={styles.grid}>
+          {THEME_NAMES.map((name) => (
+            <OptionCard
+              key={name}
+              label={THEME_LABELS[name]}
+              selected={name === theme}
+              onPress={() => onChange({ theme: name })}
+              sample={<ThemeSample name={name} width={sampleWidth} />}
+              style={{ width }}
+            />
+          ))}
+        </View>
+      </Section>
+      <Section title="Life style">
+        <View role="radiogroup" aria-label="Life style" style={styles.grid}>
+          {LIFE_STYLES.map((lifeStyle) => (
+            <OptionCard
+              key={lifeStyle}
+              label={LIFE_STYLE_FACTS[lifeStyle].label}
+              selected={lifeStyle === chosenStyle}
+              onPress={() => onChange({ lifeStyle })}
+              sample={
+                <Stage>
+                  <LivesRow
+                    lifeStyle={lifeStyle}
+                    lives={lifeStyle === chosenStyle ? 2.5 : 2}
+                    maxLives={3}
+                    width={sampleWidth}
+                    height={SAMPLE_HEIGHT}
+                  />
+                </Stage>
+              }
+              style={{ width }}
+            />
+          ))}
+        </View>
+      </Section>
+    </>
+  );
+};
+
+const styles = StyleSheet.create({
+  grid: { flexDirection: 'row', flexWrap: 'wrap', gap: space.m },
+  themeSample: {
+    height: space.xxl + space.m,
+    justifyContent: 'center',
+    paddingHorizontal: space.m,
+  },
+});

@@ -1,0 +1,125 @@
+import { useState, type ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { clockTimeOf, dayOf, movedTo } from '../../rules/dates';
+import { timeLockRefusal } from '../../rules/refusals';
+import { textRefusal } from '../../rules/text';
+import type { Person, StoredEvent } from '../../rules/types';
+import { editEvent } from '../../store/eventEditing';
+import { usePerson, useToday } from '../../store/selectors';
+import { space } from '../../theme/scale';
+import { Button } from '../Button';
+import { PickerRow } from '../form/PickerRow';
+import { Problem } from '../form/Problem';
+import { Group } from '../Group';
+import { confirmDiscard } from '../layers/confirm';
+import { useLayer } from '../layers/LayerHost';
+import { openLayer } from '../layers/layers';
+import { Sheet } from '../layers/Sheet';
+import { CausePicker } from '../people/CausePicker';
+import { livesOf } from '../people/logging';
+import { NoteField } from '../people/NoteField';
+import { showToast } from '../toast';
+import { useSave } from '../useSave';
+import { KIND_LABELS } from './eventWording';
+import { removeEvent } from './removeEvent';
+
+interface EventSheetProps {
+  event: StoredEvent;
+  focusNote?: boolean;
+}
+
+const EventSheet = ({
+  event,
+  focusNote = false,
+}: EventSheetProps): ReactElement | null => {
+  const { close } = useLayer();
+  const { save, problem } = useSave();
+  const person = usePerson(event.personId);
+  const today = useToday();
+  const [causeTag, setCauseTag] = useState(event.causeTag ?? '');
+  const [note, setNote] = useState(event.note);
+  const [day, setDay] = useState(dayOf(event.at));
+  const [time, setTime] = useState(clockTimeOf(event.at));
+  const [deleteProblem, setDeleteProblem] = useState<string>();
+  if (!person) return null;
+
+  const at = movedTo(event.at, day, time);
+  const changed =
+    at !== event.at ||
+    note !== event.note ||
+    causeTag !== (event.causeTag ?? '');
+  const tooLong =
+    (textRefusal('note', note) ?? textRefusal('causeTag', causeTag)) !== null;
+  const timeLock = timeLockRefusal(person);
+  const showSaved = (after: Person): void => {
+    close();
+    showToast({
+      message: 'Saved',
+      detail: at === event.at ? undefined : livesOf(after),
+    });
+  };
+
+  return (
+    <Sheet
+      title={KIND_LABELS[event.kind]}
+      onCloseAttempt={changed ? () => confirmDiscard(close) : undefined}
+    >
+      <NoteField value={note} onChangeText={setNote} autoFocus={focusNote} />
+      {(event.kind === 'fight' || event.causeTag !== null) && (
+        <CausePicker value={causeTag} onChange={setCauseTag} />
+      )}
+      <Group footnote={timeLock ?? undefined}>
+        <PickerRow
+          label="Date"
+          mode="date"
+          value={day}
+          onChange={setDay}
+          earliest={[person.startDate, dayOf(event.at)].sort()[0]}
+          latest={today}
+          disabled={timeLock !== null}
+        />
+        <PickerRow
+          label="Time"
+          mode="time"
+          value={time}
+          onChange={setTime}
+          disabled={timeLock !== null}
+        />
+      </Group>
+      <Problem
+        message={
+          at === null ? 'Pick a date and a time' : (problem ?? deleteProblem)
+        }
+      />
+      <View style={styles.buttons}>
+        <Button
+          label="Delete"
+          look="danger"
+          style={styles.button}
+          onPress={() =>
+            removeEvent(event, { onDeleted: close, onFailed: setDeleteProblem })
+          }
+        />
+        <Button
+          label="Save"
+          style={styles.button}
+          disabled={tooLong || at === null}
+          onPress={() =>
+            at !== null &&
+            save(() => editEvent(event.id, { causeTag, note, at }), showSaved)
+          }
+        />
+      </View>
+    </Sheet>
+  );
+};
+
+export const openEventSheet = (
+  event: StoredEvent,
+  options?: { focusNote: boolean }
+): void => openLayer(<EventSheet event={event} {...options} />);
+
+const styles = StyleSheet.create({
+  buttons: { flexDirection: 'row', flexWrap: 'wrap', gap: space.s },
+  button: { flexGrow: 1, minWidth: '40%' },
+});

@@ -1,0 +1,80 @@
+import type { ReactElement } from 'react';
+import { FlatList, StyleSheet, type ListRenderItemInfo } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { dayOf } from '../../rules/dates';
+import { deleteRefusal } from '../../rules/refusals';
+import type { Person, StoredEvent } from '../../rules/types';
+import { formatDate, nearDayName } from '../../rules/wording';
+import { useToday } from '../../store/selectors';
+import { useTimeline } from '../../store/useTimeline';
+import { column, GUTTER, size, space } from '../../theme/scale';
+import { ReadFailure } from '../ReadFailure';
+import { Text } from '../Text';
+import { TimelineRow } from './TimelineRow';
+
+const keyOf = ({ id }: StoredEvent): string => id;
+
+export const Timeline = ({
+  person,
+  header,
+}: {
+  person: Person;
+  header: ReactElement;
+}): ReactElement => {
+  const { timeline, failed, loadMore } = useTimeline(person.id);
+  const today = useToday();
+  const { bottom } = useSafeAreaInsets();
+  const events = timeline?.events ?? [];
+
+  const renderRow = ({
+    item,
+    index,
+  }: ListRenderItemInfo<StoredEvent>): ReactElement => {
+    const day = dayOf(item.at);
+    const sharesDay = (other: StoredEvent | undefined): boolean =>
+      other !== undefined && dayOf(other.at) === day;
+    return (
+      <TimelineRow
+        event={item}
+        dayName={
+          sharesDay(events[index - 1])
+            ? undefined
+            : (nearDayName(day, today) ?? formatDate(day))
+        }
+        endsDay={!sharesDay(events[index + 1])}
+        changeable={deleteRefusal(person, item) === null}
+      />
+    );
+  };
+
+  return (
+    <FlatList
+      testID="timeline"
+      data={events}
+      keyExtractor={keyOf}
+      renderItem={renderRow}
+      initialNumToRender={4}
+      maxToRenderPerBatch={4}
+      windowSize={5}
+      onEndReached={timeline?.hasOlder && !failed ? loadMore : undefined}
+      contentContainerStyle={[
+        styles.content,
+        { paddingBottom: bottom + size.action + space.xxl },
+      ]}
+      ListHeaderComponent={header}
+      ListFooterComponent={failed ? <ReadFailure onRetry={loadMore} /> : null}
+      ListEmptyComponent={
+        timeline && (
+          <Text tone="secondText" center style={styles.empty}>
+            Nothing logged yet. Fights and good days will line up here.
+          </Text>
+        )
+      }
+    />
+  );
+};
+
+const styles = StyleSheet.create({
+  content: { ...column, paddingHorizontal: GUTTER },
+  empty: { padding: space.xxl, marginTop: space.l },
+});

@@ -1,0 +1,95 @@
+import {
+  createBottomTabNavigator,
+  type BottomTabBarProps,
+} from '@react-navigation/bottom-tabs';
+import { DefaultTheme, NavigationContainer } from '@react-navigation/native';
+import {
+  createNativeStackNavigator,
+  type NativeStackNavigationOptions,
+} from '@react-navigation/native-stack';
+import { useMemo, type ReactElement } from 'react';
+import { useMayMove } from '../components/motion';
+import { ArchiveScreen } from '../screens/ArchiveScreen';
+import { GameOverScreen } from '../screens/GameOverScreen';
+import { InsightsScreen } from '../screens/InsightsScreen';
+import { PeopleScreen } from '../screens/PeopleScreen';
+import { PersonDetailScreen } from '../screens/PersonDetailScreen';
+import { PersonFormScreen } from '../screens/PersonFormScreen';
+import { SettingsScreen } from '../screens/SettingsScreen';
+import { TombstoneDetailScreen } from '../screens/TombstoneDetailScreen';
+import { WriteTombstoneScreen } from '../screens/WriteTombstoneScreen';
+import { useTheme } from '../theme/context';
+import { navigator, type StackRoutes, type TabRoutes } from './routes';
+import { TabBar } from './TabBar';
+
+const Tab = createBottomTabNavigator<TabRoutes>();
+const Stack = createNativeStackNavigator<StackRoutes>();
+
+const renderTabBar = (props: BottomTabBarProps): ReactElement => (
+  <TabBar {...props} />
+);
+
+// With getComponent, a screen's code runs only when it is first opened.
+const Tabs = (): ReactElement => (
+  <Tab.Navigator tabBar={renderTabBar} screenOptions={{ headerShown: false }}>
+    <Tab.Screen name="People" getComponent={() => PeopleScreen} />
+    <Tab.Screen name="Archive" getComponent={() => ArchiveScreen} />
+    <Tab.Screen name="Insights" getComponent={() => InsightsScreen} />
+    <Tab.Screen name="Settings" getComponent={() => SettingsScreen} />
+  </Tab.Navigator>
+);
+
+export const Navigation = (): ReactElement => {
+  const { colors, dark } = useTheme();
+  const moving = useMayMove();
+  const theme = useMemo(
+    () => ({
+      ...DefaultTheme,
+      dark,
+      colors: { ...DefaultTheme.colors, background: colors.ground },
+    }),
+    [colors, dark]
+  );
+  // No screen is a native modal, since one would cover the app's sheets.
+  const arrive = (
+    animation: NativeStackNavigationOptions['animation']
+  ): NativeStackNavigationOptions => ({
+    headerShown: false,
+    animation: moving ? animation : 'none',
+  });
+
+  return (
+    <NavigationContainer
+      ref={navigator}
+      theme={theme}
+      documentTitle={{ enabled: false }}
+    >
+      <Stack.Navigator screenOptions={arrive('default')}>
+        <Stack.Screen name="Tabs" component={Tabs} />
+        <Stack.Screen
+          name="PersonDetail"
+          getComponent={() => PersonDetailScreen}
+        />
+        <Stack.Screen
+          name="TombstoneDetail"
+          getComponent={() => TombstoneDetailScreen}
+        />
+        <Stack.Screen
+          name="GameOver"
+          getComponent={() => GameOverScreen}
+          options={arrive('fade')}
+        />
+        <Stack.Group screenOptions={arrive('slide_from_bottom')}>
+          <Stack.Screen
+            name="PersonForm"
+            getComponent={() => PersonFormScreen}
+          />
+          <Stack.Screen
+            name="WriteTombstone"
+            getComponent={() => WriteTombstoneScreen}
+          />
+        </Stack.Group>
+      </Stack.Navigator>
+    </NavigationContainer>
+  );
+};

@@ -1,0 +1,73 @@
+import type { BottomTabBarProps } from '@react-navigation/bottom-tabs';
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+import { Icon, type IconName } from '../components/icons/Icon';
+import { Text } from '../components/Text';
+import { Touchable } from '../components/Touchable';
+import { themedStyles } from '../theme/context';
+import { centered, column, size, space } from '../theme/scale';
+import type { TabRoutes } from './routes';
+
+const ICONS: Record<keyof TabRoutes, IconName> = {
+  People: 'people',
+  Archive: 'archive',
+  Insights: 'insights',
+  Settings: 'settings',
+};
+
+export const TabBar = ({
+  state,
+  navigation,
+  insets,
+}: BottomTabBarProps): ReactElement => {
+  const styles = useStyles();
+  return (
+    <View style={[styles.bar, { paddingBottom: insets.bottom }]}>
+      <View role="tablist" style={styles.tabs}>
+        {state.routes.map(({ key, name }, index) => {
+          const selected = index === state.index;
+          const tone = selected ? 'main' : 'secondText';
+          const open = (): void => {
+            navigation.emit({
+              type: 'tabPress',
+              target: key,
+              canPreventDefault: true,
+            });
+            navigation.navigate(name);
+          };
+          return (
+            <Touchable
+              key={key}
+              role="tab"
+              aria-label={name}
+              aria-selected={selected}
+              pressedScale={0.9}
+              onPress={open}
+              style={styles.tab}
+            >
+              <Icon
+                name={ICONS[name as keyof TabRoutes]}
+                size="large"
+                tone={tone}
+                solid={selected}
+              />
+              <Text variant="small" tone={tone} maxScale={1.3}>
+                {name}
+              </Text>
+            </Touchable>
+          );
+        })}
+      </View>
+    </View>
+  );
+};
+
+const useStyles = themedStyles(({ colors, edge }) => ({
+  bar: {
+    borderTopWidth: edge || size.line,
+    borderColor: edge > 0 ? colors.outline : colors.inset,
+    backgroundColor: colors.card,
+  },
+  tabs: { ...column, flexDirection: 'row' },
+  tab: { ...centered, flex: 1, gap: space.hair, minHeight: size.action },
+}));

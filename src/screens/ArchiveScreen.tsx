@@ -1,0 +1,58 @@
+import { useMemo, type ReactElement } from 'react';
+import { FlatList, StyleSheet } from 'react-native';
+import { EmptyState } from '../components/EmptyState';
+import { Joke } from '../components/Joke';
+import { SampleLives } from '../components/lives/SampleLives';
+import { tabContent, TabScreen, TabTitle } from '../components/TabScreen';
+import { TombstoneTile } from '../components/tombstone/TombstoneTile';
+import { useStore } from '../store/state';
+import { useContentWidth, useLargeText } from '../theme/layout';
+import { space } from '../theme/scale';
+
+const NoTombstones = (): ReactElement => (
+  <EmptyState
+    picture={<SampleLives lives={0} />}
+    title="No one here yet"
+    message="A relationship that ends is kept here, with its whole timeline."
+  >
+    <Joke occasion="emptyArchive" />
+  </EmptyState>
+);
+
+export const ArchiveScreen = (): ReactElement => {
+  const tombstones = useStore((state) => state.tombstones);
+  const latestFirst = useMemo(
+    () =>
+      [...tombstones]
+        .reverse()
+        .sort((a, b) => b.endDate.localeCompare(a.endDate)),
+    [tombstones]
+  );
+  const columns = useLargeText() ? 1 : 2;
+  const width = Math.floor(
+    (useContentWidth() - (columns - 1) * space.m) / columns
+  );
+
+  return (
+    <TabScreen>
+      <FlatList
+        key={columns}
+        data={latestFirst}
+        numColumns={columns}
+        keyExtractor={({ personId }) => personId}
+        renderItem={({ item }) => (
+          <TombstoneTile tombstone={item} width={width} />
+        )}
+        initialNumToRender={2}
+        maxToRenderPerBatch={1}
+        windowSize={3}
+        columnWrapperStyle={columns > 1 ? styles.pair : undefined}
+        contentContainerStyle={tabContent}
+        ListHeaderComponent={<TabTitle>Archive</TabTitle>}
+        ListEmptyComponent={NoTombstones}
+      />
+    </TabScreen>
+  );
+};
+
+const styles = StyleSheet.create({ pair: { gap: space.m } });

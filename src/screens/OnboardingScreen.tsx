@@ -1,0 +1,106 @@
+import { useEffect, useState, type ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { Button } from '../components/Button';
+import { Problem } from '../components/form/Problem';
+import { Header } from '../components/Header';
+import { Dots } from '../components/onboarding/Dots';
+import { IntroPanel } from '../components/onboarding/IntroPanel';
+import { PANELS } from '../components/onboarding/panels';
+import { RoundButton } from '../components/RoundButton';
+import { ScreenFrame } from '../components/ScreenFrame';
+import { ScrollBody } from '../components/ScrollBody';
+import { LookPickers } from '../components/settings/LookPickers';
+import { StatusBarFor } from '../components/StatusBarFor';
+import { Text } from '../components/Text';
+import { Touchable } from '../components/Touchable';
+import { useSave } from '../components/useSave';
+import { onBackRequest } from '../services/focus';
+import {
+  changeSettings,
+  finishOnboarding,
+  type SettingsChange,
+} from '../store/settings';
+import { centered, column, GUTTER, size, space } from '../theme/scale';
+
+export const OnboardingScreen = (): ReactElement => {
+  const [step, setStep] = useState(0);
+  const { save, problem } = useSave();
+  const [lookProblem, setLookProblem] = useState<string>();
+  const { bottom } = useSafeAreaInsets();
+  const panel = PANELS[step];
+  const top = panel ? 'stage' : 'page';
+
+  useEffect(
+    () => (step > 0 ? onBackRequest(() => setStep(step - 1)) : undefined),
+    [step]
+  );
+
+  const changeLook = (change: SettingsChange): void =>
+    void changeSettings(change).then((result) =>
+      setLookProblem(result.ok ? undefined : result.message)
+    );
+
+  const header = (
+    <Header
+      left={
+        step > 0 && (
+          <RoundButton
+            icon="back"
+            label="Back"
+            onPress={() => setStep(step - 1)}
+          />
+        )
+      }
+      right={
+        panel && (
+          <Touchable onPress={() => setStep(PANELS.length)} style={styles.skip}>
+            <Text variant="label" tone="secondText" maxScale={1.3}>
+              Skip
+            </Text>
+          </Touchable>
+        )
+      }
+    >
+      <Dots current={step} total={PANELS.length + 1} />
+    </Header>
+  );
+
+  return (
+    <ScreenFrame top={top}>
+      <StatusBarFor surface={top} />
+      {panel ? (
+        <IntroPanel panel={panel} header={header} />
+      ) : (
+        <>
+          {header}
+          <ScrollBody>
+            <Text role="heading" aria-level={1} variant="title" center>
+              Pick your look
+            </Text>
+            <LookPickers onChange={changeLook} />
+          </ScrollBody>
+        </>
+      )}
+      <View
+        style={[styles.footer, { paddingBottom: Math.max(bottom, GUTTER) }]}
+      >
+        <Problem message={problem ?? lookProblem} />
+        <Button
+          label={panel ? 'Continue' : 'Start'}
+          onPress={() => (panel ? setStep(step + 1) : save(finishOnboarding))}
+        />
+      </View>
+    </ScreenFrame>
+  );
+};
+
+const styles = StyleSheet.create({
+  skip: { ...centered, minHeight: size.target },
+  footer: {
+    ...column,
+    gap: space.s,
+    paddingHorizontal: GUTTER,
+    paddingTop: space.s,
+  },
+});

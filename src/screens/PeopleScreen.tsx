@@ -1,0 +1,64 @@
+import type { ReactElement } from 'react';
+import { FlatList, type ListRenderItemInfo } from 'react-native';
+import { useShallow } from 'zustand/react/shallow';
+import { Button } from '../components/Button';
+import { EmptyState } from '../components/EmptyState';
+import { SampleLives } from '../components/lives/SampleLives';
+import { openUpsell } from '../components/paid/UpsellSheet';
+import { PersonCard } from '../components/people/PersonCard';
+import { RoundButton } from '../components/RoundButton';
+import { tabContent, TabScreen, TabTitle } from '../components/TabScreen';
+import { navigator } from '../navigation/routes';
+import { byCreation, isCurrent } from '../rules/freeLimit';
+import { selectHasRoom } from '../store/selectors';
+import { useStore } from '../store/state';
+
+const addPerson = (): void =>
+  selectHasRoom(useStore.getState())
+    ? navigator.navigate('PersonForm')
+    : openUpsell();
+
+const keyOf = (personId: string): string => personId;
+
+const renderCard = ({ item }: ListRenderItemInfo<string>): ReactElement => (
+  <PersonCard personId={item} />
+);
+
+const NoPeople = (): ReactElement => (
+  <EmptyState
+    picture={<SampleLives lives={3} />}
+    title="Add your first person"
+    message="Give them some lives, then log the fights and the good days."
+  >
+    <Button label="Get started" onPress={addPerson} />
+  </EmptyState>
+);
+
+export const PeopleScreen = (): ReactElement => {
+  // Ids alone, so that logging redraws one card and not the list.
+  const personIds = useStore(
+    useShallow(({ people }) =>
+      people
+        .filter(isCurrent)
+        .sort(byCreation)
+        .map(({ id }) => id)
+    )
+  );
+  return (
+    <TabScreen
+      action={<RoundButton icon="add" label="Add person" onPress={addPerson} />}
+    >
+      <FlatList
+        data={personIds}
+        keyExtractor={keyOf}
+        renderItem={renderCard}
+        initialNumToRender={3}
+        maxToRenderPerBatch={2}
+        windowSize={3}
+        contentContainerStyle={tabContent}
+        ListHeaderComponent={<TabTitle>People</TabTitle>}
+        ListEmptyComponent={NoPeople}
+      />
+    </TabScreen>
+  );
+};

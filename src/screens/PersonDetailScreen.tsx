@@ -1,0 +1,49 @@
+import type { ReactElement } from 'react';
+import { GestureHandlerRootView } from 'react-native-gesture-handler';
+import { LivesStage } from '../components/people/LivesStage';
+import { PersonActions } from '../components/people/PersonActions';
+import { PersonHeader } from '../components/people/PersonHeader';
+import { Screen } from '../components/Screen';
+import { Stage } from '../components/Stage';
+import { Timeline } from '../components/timeline/Timeline';
+import type { ScreenProps } from '../navigation/routes';
+import { usePerson } from '../store/selectors';
+import { themedStyles } from '../theme/context';
+
+export const PersonDetailScreen = ({
+  route,
+}: ScreenProps<'PersonDetail'>): ReactElement | null => {
+  const styles = useStyles();
+  const person = usePerson(route.params.personId);
+  if (!person) return null;
+  const { id, name, status, startDate } = person;
+
+  return (
+    <Screen top="stage">
+      <GestureHandlerRootView>
+        <Stage style={styles.stage}>
+          <PersonHeader
+            id={id}
+            name={name}
+            status={status}
+            startDate={startDate}
+          />
+          <LivesStage person={person} />
+        </Stage>
+        <Timeline
+          person={person}
+          header={<PersonActions personId={id} status={status} />}
+        />
+      </GestureHandlerRootView>
+    </Screen>
+  );
+};
+
+const useStyles = themedStyles(({ colors, radius, edge }) => ({
+  stage: {
+    borderBottomLeftRadius: radius.sheet,
+    borderBottomRightRadius: radius.sheet,
+    borderBottomWidth: edge,
+    borderColor: colors.outline,
+  },
+}));

@@ -1,0 +1,127 @@
+import { useState, type ReactElement } from 'react';
+import { shallow, useShallow } from 'zustand/shallow';
+import { Button } from '../components/Button';
+import { Card } from '../components/Card';
+import { FormScreen } from '../components/form/FormScreen';
+import { PickerRow } from '../components/form/PickerRow';
+import { TextField } from '../components/form/TextField';
+import { useLeaveGuard } from '../components/form/useLeaveGuard';
+import { Group } from '../components/Group';
+import { confirmDeletePerson } from '../components/people/confirmDeletePerson';
+import { MaxLivesQuestion } from '../components/people/MaxLivesQuestion';
+import { OutsideFields } from '../components/people/OutsideFields';
+import { PersonPreview } from '../components/people/PersonPreview';
+import { RowLabel } from '../components/Row';
+import { useSave } from '../components/useSave';
+import type { ScreenProps } from '../navigation/routes';
+import { startDateRefusal } from '../rules/refusals';
+import { textRefusal } from '../rules/text';
+import {
+  addPerson,
+  editPerson,
+  previewMaxLives,
+  selectPersonForm,
+  type PersonForm,
+} from '../store/people';
+import { usePerson, useToday } from '../store/selectors';
+import { useStore } from '../store/state';
+import { useHistoryQuery } from '../store/useHistoryQuery';
+
+export const PersonFormScreen = ({
+  route,
+  navigation,
+}: ScreenProps<'PersonForm'>): ReactElement => {
+  const personId = route.params?.personId;
+  const person = usePerson(personId);
+  const today = useToday();
+  const saved = useStore(
+    useShallow((state) => selectPersonForm(state, personId))
+  );
+  const [changes, setChanges] = useState<Partial<PersonForm>>({});
+  const [submitted, setSubmitted] = useState(false);
+  const form = { ...saved, ...changes };
+  const change = (fields: Partial<PersonForm>): void =>
+    setChanges((earlier) => ({ ...earlier, ...fields }));
+
+  const replayed = useHistoryQuery(previewMaxLives, personId).value;
+  const { save, problem } = useSave();
+  const leave = useLeaveGuard(!shallow(form, saved));
+  const nameProblem = textRefusal('name', form.name);
+  const dateProblem =
+    form.startDate === saved.startDate
+      ? null
+      : startDateRefusal(form.startDate, today);
+
+  const submit = (): void => {
+    setSubmitted(true);
+    if (nameProblem !== null) return;
+    save(
+      () =>
+        personId === undefined ? addPerson(form) : editPerson(personId, form),
+      () => leave(() => navigation.popTo('Tabs'))
+    );
+  };
+
+  return (
+    <FormScreen
+      title={personId === undefined ? 'Add person' : 'Edit person'}
+      onSave={submit}
+      saveDisabled={
+        dateProblem !== null || (form.name !== '' && nameProblem !== null)
+      }
+      problem={problem}
+    >
+      <PersonPreview
+        name={form.name.trim()}
+        lives={
+          replayed?.get(form.maxLives) ??
+          Math.min(form.maxLives, person?.lives ?? Infinity)
+        }
+        maxLives={form.maxLives}
+      />
+      <Card>
+        <RowLabel icon="person" label="Name" />
+        <TextField
+          field="name"
+          label="Name"
+          placeholder="A name or a nickname"
+          autoCapitalize="words"
+          autoCorrect={false}
+          returnKeyType="done"
+          submitted={submitted}
+          value={form.name}
+          onChangeText={(name) => change({ name })}
+        />
+      </Card>
+      <MaxLivesQuestion
+        person={person}
+        replayed={replayed}
+        value={form.maxLives}
+        onChange={(maxLives) => change({ maxLives })}
+      />
+      <Group>
+        <PickerRow
+          label="Together since"
+          mode="date"
+          value={form.startDate}
+          latest={today}
+          problem={dateProblem}
+          onChange={(startDate) => change({ startDate })}
+        />
+      </Group>
+      <OutsideFields personId={personId} form={form} onChange={change} />
+      {person && (
+        <Button
+          label="Delete"
+          icon="trash"
+          look="danger"
+          onPress={() =>
+            confirmDeletePerson(person, 'Delete', () =>
+              leave(() => navigation.popToTop())
+            )
+          }
+        />
+      )}
+    </FormScreen>
+  );
+};

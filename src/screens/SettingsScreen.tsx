@@ -1,0 +1,18 @@
+import type { ReactElement } from 'react';
+import { ScrollView } from 'react-native';
+import { LoggingSection } from '../components/settings/LoggingSection';
+import { LookPickers } from '../components/settings/LookPickers';
+import { SafetySection } from '../components/settings/SafetySection';
+import { saveSetting } from '../components/settings/saveSetting';
+import { tabContent, TabScreen, TabTitle } from '../components/TabScreen';
+
+export const SettingsScreen = (): ReactElement => (
+  <TabScreen>
+    <ScrollView contentContainerStyle={tabContent}>
+      <TabTitle>Settings</TabTitle>
+      <LookPickers onChange={saveSetting} />
+      <LoggingSection />
+      <SafetySection />
+    </ScrollView>
+  </TabScreen>
+);

@@ -1,0 +1,13 @@
+import type { View } from 'react-native';
+
+export const moveFocus = (view: View): void =>
+  (view as unknown as HTMLElement).focus({ preventScroll: true });
+
+/** The Escape key. Returns the way to stop listening. */
+export const onBackRequest = (listener: () => void): (() => void) => {
+  const onKey = (event: KeyboardEvent): void => {
+    if (event.key === 'Escape') listener();
+  };
+  document.addEventListener('keydown', onKey, true);
+  return () => document.removeEventListener('keydown', onKey, true);
+};

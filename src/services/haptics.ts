@@ -1,0 +1,17 @@
+import {
+  impactAsync,
+  ImpactFeedbackStyle,
+  notificationAsync,
+  NotificationFeedbackType,
+} from 'expo-haptics';
+
+const FEEDBACK = {
+  choice: () => impactAsync(ImpactFeedbackStyle.Light),
+  swipe: () => impactAsync(ImpactFeedbackStyle.Medium),
+  gain: () => notificationAsync(NotificationFeedbackType.Success),
+  loss: () => notificationAsync(NotificationFeedbackType.Warning),
+};
+
+/** A phone with no motor refuses, which changes nothing for the user. */
+export const feel = (what: keyof typeof FEEDBACK): void =>
+  void FEEDBACK[what]().catch(() => undefined);

@@ -1,0 +1,106 @@
+import { toCalendarDate, toTimestamp } from '../src/rules/dates';
+import type { Moment } from '../src/rules/lives';
+import { removeDatabaseFile } from '../src/storage/database';
+import type { Result } from '../src/store/commit';
+import { loadRecords } from '../src/store/load';
+import { logMoment, takeLastChance } from '../src/store/logging';
+import { addPerson, type PersonForm } from '../src/store/people';
+import { selectPerson } from '../src/store/selectors';
+import { changeSettings, finishOnboarding } from '../src/store/settings';
+import { useStore } from '../src/store/state';
+import { sqlite } from './standIns/expoSqlite';
+
+export { sqlite };
+
+/** Forgets everything in memory, and leaves this file for the next open. */
+export const shutDown = async (file?: Uint8Array) => {
+  sqlite.failIf = undefined;
+  await removeDatabaseFile();
+  sqlite.file = file;
+  useStore.setState(
+    { ...useStore.getInitialState(), today: toCalendarDate(new Date()) },
+    true
+  );
+};
+
+export const launch = async (file?: Uint8Array) => {
+  await shutDown(file);
+  await loadRecords();
+};
+
+export const restart = () => launch(sqlite.takeFile());
+
+export const freshInstall = async () => {
+  await launch();
+  await must(finishOnboarding());
+};
+
+/** The value of an action that has to succeed. */
+export const must = async <Value>(attempt: Promise<Result<Value>>) => {
+  const result = await attempt;
+  if (!result.ok) throw new Error(result.message);
+  return result.value;
+};
+
+export const formFor = (fields: Partial<PersonForm> = {}): PersonForm => ({
+  name: 'Sam',
+  startDate: '2020-01-01',
+  maxLives: 5,
+  contactId: null,
+  nicknameSync: false,
+  pinned: false,
+  ...fields,
+});
+
+/** Resolves to the new person's id. */
+export const add = async (fields?: Partial<PersonForm>) =>
+  (await must(addPerson(formFor(fields)))).id;
+
+export const personOf = (id: string) => selectPerson(useStore.getState(), id)!;
+
+export const grantLifetime = () =>
+  must(
+    changeSettings({
+      entitlement: {
+        tier: 'pro',
+        plan: 'lifetime',
+        trialActive: false,
+        expiresAt: null,
+        lastVerifiedAt: toTimestamp(new Date()),
+      },
+    })
+  );
+
+export const MOMENTS: Record<string, Moment> = {
+  h: { kind: 'fight', cost: 0.5 },
+  F: { kind: 'fight', cost: 1 },
+  G: { kind: 'goodDay' },
+  U: { kind: 'unsafe' },
+};
+
+/** Plays a history such as "h G F L": h −½, F −1, G good day, U unsafe, L last chance. */
+export const play = async (personId: string, history: string) => {
+  const events = [];
+  for (const letter of history.split(' ')) {
+    const logged = await must(
+      letter === 'L'
+        ? takeLastChance(personId)
+        : logMoment(personId, MOMENTS[letter])
+    );
+    events.push(logged.event);
+  }
+  return events;
+};
+
+/** Every table, as stored. */
+export const dump = () =>
+  Object.fromEntries(
+    sqlite
+      .rows(
+        "SELECT name FROM sqlite_schema WHERE type = 'table' AND name NOT LIKE 'sqlite%'"
+      )
+      .map(({ name }) => [
+        name,
+        sqlite.rows(`SELECT * FROM ${name} ORDER BY rowid`),
+      ])
+  );
