@@ -8,11 +8,13 @@ import {
 } from 'react-native-safe-area-context';
 import { LayerHost } from './src/components/layers/LayerHost';
 import { Confetti } from './src/components/lives/Confetti';
+import { OutsideNotices } from './src/components/outside/OutsideNotices';
 import { Navigation } from './src/navigation/Navigation';
 import { LoadFailureScreen } from './src/screens/LoadFailureScreen';
 import { OnboardingScreen } from './src/screens/OnboardingScreen';
 import { coverInAppSwitcher } from './src/services/appSwitcherCover';
 import { useSetting } from './src/store/selectors';
+import { startFollowers } from './src/store/start';
 import { useStore } from './src/store/state';
 import { Themed } from './src/theme/context';
 
@@ -39,7 +41,9 @@ export const App = ({
   }, [started]);
 
   useEffect(() => {
-    if (ready) hideSplash();
+    if (!ready) return;
+    hideSplash();
+    startFollowers();
   }, [ready]);
 
   if (!ready) return null;
@@ -50,6 +54,7 @@ export const App = ({
           <LayerHost>
             <FirstScreen />
             <Confetti />
+            <OutsideNotices />
           </LayerHost>
         </Themed>
       </ActionSheetProvider>

@@ -4,6 +4,7 @@ import { useShallow } from 'zustand/react/shallow';
 import { Button } from '../components/Button';
 import { EmptyState } from '../components/EmptyState';
 import { SampleLives } from '../components/lives/SampleLives';
+import { AdSlot } from '../components/paid/AdSlot';
 import { openUpsell } from '../components/paid/UpsellSheet';
 import { PersonCard } from '../components/people/PersonCard';
 import { RoundButton } from '../components/RoundButton';
@@ -58,6 +59,7 @@ export const PeopleScreen = (): ReactElement => {
         contentContainerStyle={tabContent}
         ListHeaderComponent={<TabTitle>People</TabTitle>}
         ListEmptyComponent={NoPeople}
+        ListFooterComponent={AdSlot}
       />
     </TabScreen>
   );

@@ -1,7 +1,10 @@
 import type { ReactElement } from 'react';
 import { ScrollView } from 'react-native';
+import { BackupSection } from '../components/settings/BackupSection';
 import { LoggingSection } from '../components/settings/LoggingSection';
 import { LookPickers } from '../components/settings/LookPickers';
+import { OutsideSection } from '../components/settings/OutsideSection';
+import { PaidTierSection } from '../components/settings/PaidTierSection';
 import { SafetySection } from '../components/settings/SafetySection';
 import { saveSetting } from '../components/settings/saveSetting';
 import { tabContent, TabScreen, TabTitle } from '../components/TabScreen';
@@ -13,6 +16,9 @@ export const SettingsScreen = (): ReactElement => (
       <LookPickers onChange={saveSetting} />
       <LoggingSection />
       <SafetySection />
+      <PaidTierSection />
+      <OutsideSection />
+      <BackupSection />
     </ScrollView>
   </TabScreen>
 );

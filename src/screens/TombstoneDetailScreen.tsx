@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 import { Group } from '../components/Group';
 import { Header } from '../components/Header';
 import { openLayer } from '../components/layers/layers';
+import { WalletActions } from '../components/paid/WalletActions';
 import { confirmDeletePerson } from '../components/people/confirmDeletePerson';
 import { RoundButton } from '../components/RoundButton';
 import { ActionRow } from '../components/Row';
@@ -50,6 +51,7 @@ export const TombstoneDetailScreen = ({
             onPress={() => navigation.navigate('PersonDetail', { personId })}
           />
         </Group>
+        <WalletActions personId={personId} />
         <Group>
           <ActionRow
             icon="restore"

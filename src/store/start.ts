@@ -1,11 +1,22 @@
 import { followReduceMotion } from './accessibility';
 import { followClock } from './clock';
 import { loadRecords } from './load';
+import { followOutside } from './outside';
+import { followPaidTier } from './paidTier';
 
 /** Opens the database and starts whatever follows the store. */
 export const startStore = (): Promise<void> => {
   const loaded = loadRecords();
+  followOutside();
   followClock();
   followReduceMotion();
   return loaded;
+};
+
+let following = false;
+
+/** What can wait until the first screen is up. Android may mount the app twice. */
+export const startFollowers = (): void => {
+  if (!following) followPaidTier();
+  following = true;
 };

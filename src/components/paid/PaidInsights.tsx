@@ -1,0 +1,1 @@
+export const PaidInsights = (_props: { personId: string }): null => null;

@@ -1,0 +1,1 @@
+export const WalletActions = (_props: { personId: string }): null => null;

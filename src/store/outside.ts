@@ -1,0 +1,2 @@
+export const followOutside = (): void => undefined;
+export const withdrawFromOutside = (): Promise<void> => Promise.resolve();

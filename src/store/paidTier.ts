@@ -1,0 +1,2 @@
+export const followPaidTier = (): void => undefined;
+export const withdrawPaidTier = (): Promise<void> => Promise.resolve();
