@@ -29,7 +29,7 @@ export const EmptyState = ({
     <Text tone="secondText" center>
       {message}
     </Text>
-    {children}
+    <View style={styles.next}>{children}</View>
   </View>
 );
 
@@ -40,5 +40,6 @@ const styles = StyleSheet.create({
     gap: space.m,
     padding: space.l,
   },
+  next: { gap: space.m, marginTop: space.s },
   picture: { alignItems: 'center', marginBottom: space.m },
 });

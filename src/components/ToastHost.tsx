@@ -11,6 +11,8 @@ import { Touchable } from './Touchable';
 
 const SHOWN_MS = { plain: 3500, withActions: 8000, withScreenReader: 30_000 };
 
+const SEEN_MS = 600;
+
 const timeToRead = async ({ actions }: Toast): Promise<number> => {
   if (!actions) return SHOWN_MS.plain;
   // A browser cannot tell, and always answers yes.
@@ -27,7 +29,14 @@ const ToastView = ({ toast }: { toast: Toast }): ReactElement => {
   useEffect(() => {
     announce([toast.message, toast.detail].filter(Boolean).join('. '));
     const timer = timeToRead(toast).then((ms) => setTimeout(hideToast, ms));
-    return () => void timer.then(clearTimeout);
+    const shownAt = Date.now();
+    return () => {
+      void timer.then(clearTimeout);
+      // Once seen, it stays behind with its screen. One that came with the
+      // change of screen goes on to the next.
+      if (Date.now() - shownAt > SEEN_MS && useToast.getState() === toast)
+        hideToast();
+    };
   }, [toast]);
 
   return (
@@ -102,6 +111,7 @@ const useStyles = themedStyles(({ colors, radius, raised }) => ({
     ...row,
     ...raised,
     flexWrap: 'wrap',
+    alignContent: 'center',
     minHeight: size.button,
     paddingHorizontal: space.m,
     borderRadius: radius.sheet,

@@ -29,12 +29,14 @@ const PRESSED_OPACITY = 0.7;
 /** Everything that can be tapped. It is a button unless given another role. */
 export const Touchable = ({
   onPress,
+  onLongPress,
   pressedScale = 0.97,
   disabled,
   style,
   ...props
 }: TouchableProps): ReactElement => {
   const view = useRef<View>(null);
+  const held = useRef(false);
   const scale = useAnimatedValue(1);
   const opacity = useAnimatedValue(1);
 
@@ -46,6 +48,19 @@ export const Touchable = ({
       onPress={() => {
         rememberOpener(view);
         onPress();
+      }}
+      onLongPress={
+        onLongPress &&
+        ((event) => {
+          held.current = true;
+          rememberOpener(view);
+          onLongPress(event);
+        })
+      }
+      onTouchEnd={(event) => {
+        // Or a browser would click on whatever the hold has just opened.
+        if (held.current) event.preventDefault();
+        held.current = false;
       }}
       onPressIn={() =>
         mayMove()

@@ -12,3 +12,6 @@ export const onBackRequest = (listener: () => void): (() => void) => {
   });
   return () => subscription.remove();
 };
+
+/** A phone's action sheet needs no name. */
+export const nameActionSheet = (_name: string): void => undefined;

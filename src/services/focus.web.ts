@@ -11,3 +11,11 @@ export const onBackRequest = (listener: () => void): (() => void) => {
   document.addEventListener('keydown', onKey, true);
   return () => document.removeEventListener('keydown', onKey, true);
 };
+
+/** The library leaves its dialog without a name for screen readers. */
+export const nameActionSheet = (name: string): void =>
+  void requestAnimationFrame(() =>
+    document
+      .querySelector('[aria-modal]:not([aria-label])')
+      ?.setAttribute('aria-label', name)
+  );

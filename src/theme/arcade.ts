@@ -26,8 +26,11 @@ const pixel = (fontSize: number, lineHeight: number): TypeStyle => ({
   textTransform: 'uppercase',
 });
 
-const dropShadow = (offset: number): Partial<TypeStyle> => ({
-  textShadowColor: colors.shadow,
+const dropShadow = (
+  offset: number,
+  color = colors.shadow
+): Partial<TypeStyle> => ({
+  textShadowColor: color,
   textShadowOffset: { width: offset, height: offset },
   // Android draws no shadow at a radius of 0.
   textShadowRadius: 0.01,
@@ -45,9 +48,13 @@ const page: Theme = {
     borderColor: colors.outline,
     boxShadow: `4px 4px 0 ${colors.shadow}`,
   },
-  type: { ...INTER, epitaph: INTER.strong },
+  type: {
+    ...INTER,
+    epitaph: INTER.strong,
+    largeEpitaph: typeStyle(FONT.semiBold, 20, 27),
+  },
   pixelType: {
-    banner: { ...pixel(52, 60), ...dropShadow(6) },
+    banner: { ...pixel(52, 60), ...dropShadow(6, '#7A1238') },
     hero: { ...pixel(32, 44), ...dropShadow(4) },
     title: { ...pixel(20, 30), ...dropShadow(2) },
     heading: pixel(16, 26),

@@ -43,7 +43,8 @@ export type TextVariant =
   | 'caption'
   | 'overline'
   | 'small'
-  | 'epitaph';
+  | 'epitaph'
+  | 'largeEpitaph';
 
 export interface TypeStyle extends TextStyle {
   fontSize: number;

@@ -38,6 +38,7 @@ export const INTER: Theme['type'] = {
     textTransform: 'uppercase',
   },
   epitaph: typeStyle(FONT.italic, 16, 22, -0.2),
+  largeEpitaph: typeStyle(FONT.italic, 21, 28, -0.4),
 };
 
 /** Text that is large already grows less with the reader's text size. */
@@ -46,6 +47,7 @@ export const MAX_TEXT_SCALE: Partial<Record<TextVariant, number>> = {
   hero: 1.15,
   title: 1.35,
   heading: 1.5,
+  largeEpitaph: 1.5,
 };
 
 // Latin, Greek and Cyrillic, as far as Press Start 2P has them.

@@ -1,11 +1,11 @@
 import { useEffect, useMemo, useState, type ReactElement } from 'react';
-import { Animated, useWindowDimensions, View } from 'react-native';
+import { Animated, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { daysTogether } from '../../rules/dates';
 import type { Person } from '../../rules/types';
 import { readToll } from '../../store/archive';
 import { useAllows, useToday } from '../../store/selectors';
 import { useHistoryQuery } from '../../store/useHistoryQuery';
-import { themedStyles, translucent, useTheme } from '../../theme/context';
+import { useTheme } from '../../theme/context';
 import { useContentWidth } from '../../theme/layout';
 import { duration, space } from '../../theme/scale';
 import { Card } from '../Card';
@@ -81,7 +81,6 @@ const useReveal = (
 
 /** Emblem, words, figures: staged, or in safety mode plain and still. */
 export const GameOverScene = ({ person }: { person: Person }): ReactElement => {
-  const styles = useStyles();
   const { pixelated } = useTheme();
   const staged = useAllows('graves');
   const width = useContentWidth();
@@ -142,13 +141,9 @@ export const GameOverScene = ({ person }: { person: Person }): ReactElement => {
   );
 };
 
-const useStyles = themedStyles(({ colors }) => ({
+const styles = StyleSheet.create({
   scene: { flexGrow: 1, justifyContent: 'center', gap: space.l },
   words: { gap: space.xs, paddingBottom: space.s },
   // Narrow enough to break after "GAME".
-  arcadeTitle: {
-    alignSelf: 'center',
-    width: 280,
-    textShadowColor: translucent(colors.loss, 0.35),
-  },
-}));
+  arcadeTitle: { alignSelf: 'center', width: 280 },
+});

@@ -15,6 +15,7 @@ import {
   GestureHandlerRootView,
 } from 'react-native-gesture-handler';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { claimSwipes } from '../../services/claimSwipes';
 import { themedStyles } from '../../theme/context';
 import { column, GUTTER, row, size, space } from '../../theme/scale';
 import { keyframes, spring, useAnimatedValue } from '../motion';
@@ -92,7 +93,7 @@ export const Sheet = ({
           style={[styles.panel, { transform: [{ translateY }] }]}
         >
           <GestureDetector gesture={pullDown}>
-            <View collapsable={false}>
+            <View ref={claimSwipes.vertical} collapsable={false}>
               <View style={styles.handle} />
               <View style={styles.header}>
                 <DialogTitle ref={titleRef} variant="heading">

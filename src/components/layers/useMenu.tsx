@@ -1,6 +1,7 @@
 import { useActionSheet } from '@expo/react-native-action-sheet';
 import type { ReactElement } from 'react';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { nameActionSheet } from '../../services/focus';
 import { THEMES, useTheme } from '../../theme/context';
 import { column } from '../../theme/scale';
 import { Button } from '../Button';
@@ -58,5 +59,6 @@ export const useMenu = (): ((menu: Menu) => void) => {
       },
       (index) => (index === undefined ? undefined : items[index]?.onPress())
     );
+    nameActionSheet(title);
   };
 };

@@ -31,11 +31,20 @@ const place = (
     )
     .join('');
 
+interface BackdropProps extends Size {
+  lifeStyle: LifeStyle;
+  /** Where the light is, as a share of the width. */
+  centre?: number;
+  dim?: boolean;
+}
+
 /** Behind the lives: the light that they throw, or the arcade's night sky. */
 export const Backdrop = memo(function Backdrop({
   lifeStyle,
+  centre = 0.5,
+  dim = false,
   ...size
-}: Size & { lifeStyle: LifeStyle }): ReactElement {
+}: BackdropProps): ReactElement {
   const { pixelated, colors } = useTheme();
   const id = useId();
   return (
@@ -58,8 +67,12 @@ export const Backdrop = memo(function Backdrop({
           </>
         ) : (
           <>
-            {halo(id, LIFE_STYLE_FACTS[lifeStyle].light, 0.24)}
-            <Rect {...size} fill={url(id)} />
+            {halo(id, LIFE_STYLE_FACTS[lifeStyle].light, dim ? 0.12 : 0.24)}
+            <Rect
+              width={2 * centre * size.width}
+              height={size.height}
+              fill={url(id)}
+            />
           </>
         )}
       </Svg>

@@ -9,7 +9,7 @@ import { centered, space } from '../../theme/scale';
 import { arrangeLives } from './arrangement';
 import { Backdrop } from './Backdrop';
 import { Life } from './Life';
-import { artBox, type Size } from './lifeStyles';
+import type { Size } from './lifeStyles';
 
 interface LivesRowProps extends Size {
   /** Whose lives these are. A sample has no name, and is not read out. */
@@ -37,12 +37,14 @@ export const LivesRow = memo(function LivesRow({
   // The new count is painted first; the drawing then acts it out.
   const drawnLives = useDeferredValue(props.drawnAs ?? lives);
   const room = { width: width - 2 * space.s, height: height - 2 * space.s };
-  const { perRow, gap, ...size } = arrangeLives(
+  const { perRow, pitch, ...size } = arrangeLives(
     maxLives,
-    artBox(lifeStyle, pixelated),
+    lifeStyle,
     room,
     pixelated
   );
+  const lit = Math.min(perRow, Math.max(1, Math.ceil(drawnLives)));
+  const slot = [styles.slot, { width: pitch }];
 
   return (
     <View
@@ -55,22 +57,18 @@ export const LivesRow = memo(function LivesRow({
           })}
       style={[centered, { width, height }]}
     >
-      {(pixelated || drawnLives > 0) && (
-        <Backdrop lifeStyle={lifeStyle} width={width} height={height} />
-      )}
-      <View
-        style={[
-          styles.lives,
-          { columnGap: gap, width: perRow * (size.width + gap) - gap + 1 },
-        ]}
-      >
+      <Backdrop
+        lifeStyle={lifeStyle}
+        width={width}
+        height={height}
+        centre={0.5 - ((perRow - lit) * pitch) / 2 / width}
+        dim={drawnLives === 0}
+      />
+      <View style={[styles.lives, { width: perRow * pitch + 1 }]}>
         {lifeStates(drawnLives, maxLives).map((state, index) => (
-          <Life
-            key={`${maxLives} ${index}`}
-            lifeStyle={lifeStyle}
-            state={state}
-            {...size}
-          />
+          <View key={`${maxLives} ${index}`} testID="life" style={slot}>
+            <Life lifeStyle={lifeStyle} state={state} {...size} />
+          </View>
         ))}
       </View>
     </View>
@@ -78,5 +76,6 @@ export const LivesRow = memo(function LivesRow({
 });
 
 const styles = StyleSheet.create({
+  slot: { alignItems: 'center' },
   lives: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'center' },
 });

@@ -1,8 +1,10 @@
-import type { Size } from './lifeStyles';
+import type { LifeStyle } from '../../rules/types';
+import { artBox, LIFE_STYLE_FACTS, type Size } from './lifeStyles';
 
 export interface Arrangement extends Size {
   perRow: number;
-  gap: number;
+  /** From the middle of one life to the middle of the next. */
+  pitch: number;
 }
 
 const LONGEST_UNBROKEN_ROW = 5;
@@ -10,18 +12,22 @@ const LONGEST_UNBROKEN_ROW = 5;
 // Two rows must be this much larger to be worth breaking the line for.
 const TWO_ROW_ADVANTAGE = 1.2;
 
+const WIDEST_PITCH = 1.2;
+
 /** The largest lives that fit a room, in one row or two. Sprites scale by whole numbers. */
 export const arrangeLives = (
   count: number,
-  art: Size,
+  lifeStyle: LifeStyle,
   room: Size,
   pixelated: boolean
 ): Arrangement => {
-  const gapCells = pixelated ? 1 : 0;
+  const art = artBox(lifeStyle, pixelated);
+  const body = pixelated
+    ? art.width
+    : art.width * LIFE_STYLE_FACTS[lifeStyle].body;
   const scaleFor = (rows: number): number => {
-    const perRow = Math.ceil(count / rows);
     const fit = Math.min(
-      room.width / (perRow * (art.width + gapCells) - gapCells),
+      room.width / (Math.ceil(count / rows) * body),
       room.height / (rows * art.height)
     );
     return pixelated ? Math.floor(fit) : fit;
@@ -34,12 +40,10 @@ export const arrangeLives = (
   const scale = pixelated ? Math.max(1, scaleFor(rows)) : scaleFor(rows);
   const perRow = Math.ceil(count / rows);
   const width = Math.floor(art.width * scale);
-  const spare =
-    Math.max(0, room.width - perRow * width) / Math.max(1, perRow - 1);
   return {
     perRow,
     width,
     height: Math.floor(art.height * scale),
-    gap: Math.floor(Math.min(spare, width / 4)),
+    pitch: Math.floor(Math.min(room.width / perRow, width * WIDEST_PITCH)),
   };
 };

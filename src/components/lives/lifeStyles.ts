@@ -10,6 +10,8 @@ interface LifeStyleFacts {
   /** The colour that it throws on the stage, and of its sparks. */
   light: string;
   drawing: Size;
+  /** The share of the drawing's width that a neighbour may not overlap. */
+  body: number;
   sprite: Size;
 }
 
@@ -22,24 +24,28 @@ export const LIFE_STYLE_FACTS: Record<LifeStyle, LifeStyleFacts> = {
     label: 'Matches',
     light: '#FF8F24',
     drawing: { width: 72, height: 120 },
+    body: 0.6,
     sprite: TALL_SPRITE,
   },
   chips: {
     label: 'Chips',
     light: '#4D86FF',
     drawing: SQUARE,
+    body: 0.94,
     sprite: WIDE_SPRITE,
   },
   wine: {
     label: 'Wine',
     light: '#E5395B',
     drawing: { width: 76, height: 120 },
+    body: 0.8,
     sprite: TALL_SPRITE,
   },
   rubies: {
     label: 'Rubies',
     light: '#FF3B68',
     drawing: SQUARE,
+    body: 0.94,
     sprite: WIDE_SPRITE,
   },
 };

@@ -2,6 +2,7 @@ import { useMemo, type ReactElement } from 'react';
 import { Animated, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { GestureDetector } from 'react-native-gesture-handler';
 import type { Person } from '../../rules/types';
+import { claimSwipes } from '../../services/claimSwipes';
 import { useContentWidth, useLargeText } from '../../theme/layout';
 import { space } from '../../theme/scale';
 import { LivesCount } from '../lives/LivesCount';
@@ -29,30 +30,36 @@ export const LivesStage = ({ person }: { person: Person }): ReactElement => {
     full,
   });
   const following = useMemo(
-    () => [styles.lives, { transform: [{ translateY: offset }] }],
+    () => ({ transform: [{ translateY: offset }] }),
     [offset]
   );
 
   return (
     <GestureDetector gesture={gesture}>
-      <View testID="lives-stage" collapsable={false} style={styles.stage}>
-        <Animated.View style={following}>
-          <LivesRow
-            name={name}
-            lives={lives}
-            maxLives={maxLives}
-            width={width}
-            height={height}
-          />
-        </Animated.View>
-        <LivesCount lives={lives} maxLives={maxLives} variant="hero" />
-        {enabled && <SwipeHint armed={armed} full={full} />}
+      <View ref={claimSwipes.vertical} testID="lives-stage" collapsable={false}>
+        <View style={styles.scenery}>
+          <Animated.View style={following}>
+            <LivesRow
+              name={name}
+              lives={lives}
+              maxLives={maxLives}
+              width={width}
+              height={height}
+            />
+          </Animated.View>
+          <LivesCount lives={lives} maxLives={maxLives} variant="hero" />
+          {enabled && <SwipeHint armed={armed} full={full} />}
+        </View>
       </View>
     </GestureDetector>
   );
 };
 
 const styles = StyleSheet.create({
-  stage: { alignItems: 'center', paddingBottom: space.m },
-  lives: { alignItems: 'center' },
+  // A touch that began on a life would be lost when that life is redrawn.
+  scenery: {
+    alignItems: 'center',
+    paddingBottom: space.m,
+    pointerEvents: 'none',
+  },
 });

@@ -58,7 +58,8 @@ const createGesture = (
       if (swipe !== null) feel('swipe');
     })
     .onFinalize(() => {
-      arm(null);
+      armed = null;
+      onArmed(null);
       spring(offset, 0);
     });
 };

@@ -1,6 +1,7 @@
 import { useMemo, useState, type ReactElement, type ReactNode } from 'react';
 import { Animated, StyleSheet, View } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
+import { claimSwipes } from '../../services/claimSwipes';
 import { feel } from '../../services/haptics';
 import { themedStyles } from '../../theme/context';
 import { size, space } from '../../theme/scale';
@@ -57,7 +58,10 @@ export const SwipeToDelete = ({
         </View>
       )}
       <GestureDetector gesture={gesture} touchAction="pan-y">
-        <Animated.View style={{ transform: [{ translateX: offset }] }}>
+        <Animated.View
+          ref={claimSwipes.horizontal}
+          style={{ transform: [{ translateX: offset }] }}
+        >
           {children}
         </Animated.View>
       </GestureDetector>

@@ -1,3 +1,4 @@
+import { LayoutAnimation } from 'react-native';
 import type { EventKind, StoredEvent } from '../../rules/types';
 import {
   deleteEvent,
@@ -5,6 +6,7 @@ import {
   type DeletedEvent,
 } from '../../store/eventEditing';
 import { confirm } from '../layers/confirm';
+import { mayMove } from '../motion';
 import { livesOf } from '../people/logging';
 import { showToast, undoAction } from '../toast';
 
@@ -42,7 +44,11 @@ export const removeEvent = (
   event: StoredEvent,
   { onDeleted, onFailed }: Outcomes
 ): void => {
-  const action = (): ReturnType<typeof deleteEvent> => deleteEvent(event.id);
+  const action = (): ReturnType<typeof deleteEvent> => {
+    // On a phone the row fades and the gap closes.
+    if (mayMove()) LayoutAnimation.easeInEaseOut();
+    return deleteEvent(event.id);
+  };
   const onDone = (deleted: DeletedEvent): void => {
     onDeleted?.();
     showDeleted(deleted);

@@ -15,6 +15,7 @@ import { StoneShape } from './StoneShape';
 const WIDE_STONE = 230;
 const NAME_LETTER_WIDTH = { large: 24, heading: 17 };
 const LONG_EPITAPH = 60;
+const EPITAPH_VARIANTS = ['label', 'epitaph', 'largeEpitaph'] as const;
 
 export interface TombstoneCardProps {
   name: string;
@@ -64,7 +65,7 @@ const Words = ({
       : fits(NAME_LETTER_WIDTH.heading)
         ? 'heading'
         : 'strong';
-  const small = !large && epitaph.length > LONG_EPITAPH;
+  const room = Number(large) + Number(epitaph.length <= LONG_EPITAPH);
 
   return (
     <View style={[styles.words, large && styles.spacious]}>
@@ -80,7 +81,7 @@ const Words = ({
       </View>
       <View style={styles.epitaph}>
         <Text
-          variant={small ? 'label' : quoted ? 'epitaph' : 'body'}
+          variant={quoted ? EPITAPH_VARIANTS[room] : 'body'}
           tone={pixelated && quoted ? 'main' : 'text'}
           center
         >
@@ -92,11 +93,16 @@ const Words = ({
         figures={tollFigures(days, livesLost)}
         variant={large ? 'heading' : 'figure'}
       />
-      {cause !== '' && (
-        <Text variant="caption" tone="secondText" center>
-          Cause: <Text variant="small">{cause}</Text>
-        </Text>
-      )}
+      <Text variant="caption" tone="secondText" center>
+        {cause === ''
+          ? 'No cause given'
+          : [
+              'Cause: ',
+              <Text key="cause" variant="small">
+                {cause}
+              </Text>,
+            ]}
+      </Text>
     </View>
   );
 };

@@ -1,0 +1,122 @@
+import { axeViolations, doubleTextSize, layoutFaults } from './support/layout';
+import { expect, test } from './support/test';
+import { tour } from './support/tour';
+
+const LONG_NAME = 'Maximiliana Wolfeschlegelsteinhausenberg';
+const LONG_EPITAPH = [
+  ...'She kept the dog. 彼は猫を飼っていた。 Всё прошло. '.repeat(4),
+]
+  .slice(0, 140)
+  .join('');
+
+for (const theme of ['Black and ivory', 'Arcade']) {
+  for (const safetyMode of [false, true]) {
+    test(`axe finds nothing on any screen in ${theme}${safetyMode ? ', in safety mode' : ''}`, async ({
+      app,
+      page,
+    }) => {
+      test.slow();
+      const found = [];
+      await tour(
+        app,
+        async (place) => {
+          // Contrast is judged once the words have faded in.
+          await page.waitForTimeout(place === 'game-over' ? 1800 : 300);
+          found.push(
+            ...(await axeViolations(page)).map(
+              (violation) => `${place}: ${violation}`
+            )
+          );
+        },
+        { theme, safetyMode }
+      );
+      expect(found).toEqual([]);
+    });
+  }
+
+  test(`case 25: at 320 wide with 200% text nothing overlaps or is cut off in ${theme}`, async ({
+    app,
+    page,
+  }) => {
+    test.slow();
+    await page.setViewportSize({ width: 320, height: 640 });
+    await page.emulateMedia({ reducedMotion: 'reduce' });
+    await doubleTextSize(page);
+    const found = [];
+    await tour(
+      app,
+      async (place) =>
+        void found.push(
+          ...(await layoutFaults(page)).map((fault) => `${place}: ${fault}`)
+        ),
+      { theme, lifeStyle: 'Rubies', name: LONG_NAME, epitaph: LONG_EPITAPH }
+    );
+    expect(found).toEqual([]);
+    await expect(app.text('Jokes')).toHaveCSS('font-size', '32px');
+  });
+}
+
+test('case 24: with the keyboard up, a long note and the choices stay in view', async ({
+  app,
+  page,
+}) => {
+  const note = 'It began with the dishes. '.repeat(11).slice(0, 280);
+  await page.setViewportSize({ width: 375, height: 667 });
+  await app.startWith('Sam');
+  await app.swipeDown();
+  await app.field('Note').tap();
+  // A browser shows no keyboard here; this is the room that one leaves.
+  await page.setViewportSize({ width: 375, height: 667 - 260 });
+  await page.keyboard.insertText(note);
+  for (const control of [
+    app.field('Note'),
+    app.button('Fight −½'),
+    app.button('Fight −1'),
+    app.button('I felt unsafe'),
+  ]) {
+    await expect(control).toBeInViewport({ ratio: 0.99 });
+  }
+  const belowCaret = await app
+    .field('Note')
+    .evaluate(
+      (field) => field.scrollHeight - field.scrollTop - field.clientHeight
+    );
+  expect(belowCaret).toBeLessThan(20);
+
+  await page.setViewportSize({ width: 375, height: 667 });
+  await page.getByTestId('backdrop').tap();
+  await app.settle();
+  await expect(app.field('Note')).toHaveValue(note);
+});
+
+test('case 26: by role and name alone, all three moments are logged and one is deleted', async ({
+  app,
+  page,
+}) => {
+  const press = async (...names) => {
+    for (const name of names) await app.button(name).press('Enter');
+  };
+  await app.startWith('Sam');
+  await press('Fight', 'Fight −1');
+  await expect(
+    page.locator('[aria-live]').getByText('4 of 5 lives')
+  ).toBeVisible();
+  await press('Good day');
+  await expect(app.lives('Sam, 5 of 5')).toBeVisible();
+  await press('I felt unsafe', 'Close', /^Good day No note/, 'Delete');
+  await expect(app.rows()).toHaveText([/Private note/, /Fight/]);
+  await expect(app.lives('Sam, 4 of 5')).toBeVisible();
+});
+
+test('a dialog takes the focus, hides what is beneath, and gives the focus back', async ({
+  app,
+  page,
+}) => {
+  await app.startWith('Sam');
+  await expect(app.button('Open Sam')).toHaveCount(0);
+  await app.button('Fight').press('Enter');
+  await expect(app.heading('What happened?')).toBeFocused();
+  await expect(app.button('Good day')).toHaveCount(0);
+  await page.keyboard.press('Escape');
+  await expect(app.button('Fight')).toBeFocused();
+});

@@ -1,0 +1,53 @@
+import fc from 'fast-check';
+import { TEXT_FIELDS, textRefusal } from './text';
+
+test('a limit counts what a reader sees as one character', () => {
+  const character = fc.constantFrom(
+    'a',
+    'e\u0301',
+    '👨‍👩‍👧‍👦',
+    '🇳🇿',
+    '👍🏽',
+    '한',
+    'நி'
+  );
+  fc.assert(
+    fc.property(
+      fc.constantFrom(...Object.keys(TEXT_FIELDS)),
+      character,
+      (field, one) => {
+        const { limit } = TEXT_FIELDS[field];
+        expect(textRefusal(field, one.repeat(limit))).toBeNull();
+        expect(textRefusal(field, one.repeat(limit + 1))).toContain(
+          `over ${limit} characters`
+        );
+      }
+    ),
+    { seed: 2027 }
+  );
+});
+
+test.each([
+  '',
+  '  \n',
+  '\u200b',
+  '\u200d\ufe0f',
+  '\u3164',
+  '\u2800',
+  '\u00a0\u2060',
+])('a name of %j has nothing to see', (name) => {
+  expect(textRefusal('name', name)).toBe('The name cannot be empty');
+});
+
+test.each(['a\0b', 'half \ud83d'])(
+  '%j is refused rather than saved changed',
+  (note) => {
+    expect(textRefusal('note', note)).toBe(
+      'The note has a character that cannot be saved'
+    );
+  }
+);
+
+test('spaces around a name do not count', () => {
+  expect(textRefusal('name', `  ${'a'.repeat(40)}  `)).toBeNull();
+});
