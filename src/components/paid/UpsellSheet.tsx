@@ -1,13 +1,134 @@
-import type { ReactElement } from 'react';
+import { useEffect, useState, type ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
 import { FREE_PEOPLE_LIMIT } from '../../rules/freeLimit';
-import { SheetText } from '../layers/confirm';
+import type { Plan } from '../../rules/types';
+import {
+  storeLabel,
+  useIsPaid,
+  type PurchaseOutcome,
+} from '../../store/purchases';
+import { row, space } from '../../theme/scale';
+import { Button } from '../Button';
+import { Problem } from '../form/Problem';
+import { Icon } from '../icons/Icon';
+import { useLayer } from '../layers/LayerHost';
 import { openLayer } from '../layers/layers';
 import { Sheet } from '../layers/Sheet';
+import { Text } from '../Text';
+import { showToast } from '../toast';
+import { LegalLinks } from './LegalLinks';
+import { PlanPicker } from './PlanPicker';
+import {
+  describeTerms,
+  PAID_TIER,
+  STORE_REPLIES,
+  UNLOCKED,
+} from './planWording';
+import { usePlans } from './usePlans';
+import { useStoreRequest } from './useStoreRequest';
 
-const UpsellSheet = (): ReactElement => (
-  <Sheet title="Lives Pro">
-    <SheetText>{`The free tier holds ${FREE_PEOPLE_LIMIT} people at a time. People in the archive do not count.`}</SheetText>
-  </Sheet>
+const BENEFITS = [
+  `Unlimited people, not just ${FREE_PEOPLE_LIMIT} at a time`,
+  'A weekly verdict',
+  'Compare with past relationships',
+  'Wallet cards',
+  'No ads',
+];
+
+const Benefits = (): ReactElement => (
+  <View style={styles.words}>
+    {BENEFITS.map((benefit) => (
+      <View key={benefit} style={styles.benefit}>
+        <Icon name="check" size="small" tone="gain" />
+        <Text style={styles.fill}>{benefit}</Text>
+      </View>
+    ))}
+  </View>
 );
 
+/** However the tier arrives, even late or from another phone, selling stops. */
+const useCloseOncePaid = (): void => {
+  const { close, closing } = useLayer();
+  const paid = useIsPaid();
+  useEffect(() => {
+    if (!paid || closing) return;
+    close();
+    showToast(UNLOCKED);
+  }, [paid, closing, close]);
+};
+
+const UpsellSheet = (): ReactElement => {
+  useCloseOncePaid();
+  const { listing, retry } = usePlans();
+  const [chosen, setChosen] = useState<Plan>('yearly');
+  const [outcome, setOutcome] = useState<PurchaseOutcome | null>(null);
+  const { running, send } = useStoreRequest(setOutcome);
+
+  const products = listing?.status === 'ok' ? listing.products : undefined;
+  const product =
+    products?.find(({ plan }) => plan === chosen) ?? products?.[0];
+  const news = outcome ?? (listing?.status === 'ok' ? null : listing?.status);
+  const reply = news && news !== 'unlocked' ? STORE_REPLIES[news] : null;
+  const label = storeLabel();
+
+  const proceed = (): void => {
+    setOutcome(null);
+    // Nothing is bought before its price has been shown.
+    if (product) send(product.plan);
+    else retry();
+  };
+  const restore = (): void => {
+    setOutcome(null);
+    send('restore');
+  };
+
+  return (
+    <Sheet title={PAID_TIER}>
+      <Benefits />
+      <PlanPicker
+        products={products}
+        selected={product?.plan ?? chosen}
+        onSelect={(plan) => running === null && setChosen(plan)}
+      />
+      <View style={styles.words}>
+        {product && (
+          <Text variant="caption" tone="secondText">
+            {describeTerms(product)}
+          </Text>
+        )}
+        {label !== null && (
+          <Text variant="label" tone="lastChance">
+            {`${label}: no money is taken`}
+          </Text>
+        )}
+        <Problem message={reply?.message} />
+        {reply && (
+          <Text variant="caption" tone="secondText">
+            {reply.detail}
+          </Text>
+        )}
+      </View>
+      <Button
+        label="Continue"
+        busy={!listing || running === product?.plan}
+        disabled={!listing}
+        onPress={proceed}
+      />
+      <Button
+        label="Restore purchases"
+        look="outline"
+        busy={running === 'restore'}
+        onPress={restore}
+      />
+      <LegalLinks />
+    </Sheet>
+  );
+};
+
 export const openUpsell = (): void => openLayer(<UpsellSheet />);
+
+const styles = StyleSheet.create({
+  words: { gap: space.xs, paddingHorizontal: space.xs },
+  benefit: { ...row, gap: space.s },
+  fill: { flex: 1 },
+});

@@ -1,5 +1,5 @@
 import { requireOptionalNativeModule } from 'expo';
-import { getNetworkStateAsync } from 'expo-network';
+import { isOnline } from '../network';
 import { createBilling } from './createBilling';
 import type * as MemoryTestStore from './memoryTestStore';
 import { noBilling } from './noBilling';
@@ -7,9 +7,6 @@ import type { StoreBridge } from './storeBridge';
 import type { Billing } from './types';
 
 export type * from './types';
-
-const isOnline = async (): Promise<boolean> =>
-  (await getNetworkStateAsync()).isConnected === true;
 
 const withoutBridge = (): Billing => {
   if (__DEV__) {

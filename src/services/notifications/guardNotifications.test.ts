@@ -1,6 +1,6 @@
 import { guardNotifications } from './guardNotifications';
 import { createMemoryCenter } from './memoryCenter';
-import { MONDAY_MORNING } from './types';
+import { VERDICT_TIME } from '../../rules/verdict';
 
 const setUp = () => {
   const center = createMemoryCenter();
@@ -9,7 +9,7 @@ const setUp = () => {
   return {
     center,
     safety,
-    schedule: () => schedule('verdict', MONDAY_MORNING, 'Ready'),
+    schedule: () => schedule('verdict', VERDICT_TIME, 'Ready'),
     cancel: () => cancel('verdict'),
   };
 };
@@ -19,7 +19,7 @@ test('scheduling again leaves one notification', async () => {
   await schedule();
   expect(await schedule()).toBe('scheduled');
   expect([...center.scheduled]).toEqual([
-    ['verdict', { when: MONDAY_MORNING, text: 'Ready' }],
+    ['verdict', { when: VERDICT_TIME, text: 'Ready' }],
   ]);
 });
 

@@ -1,7 +1,7 @@
 import * as Library from 'expo-notifications';
 import { Platform } from 'react-native';
 import { phoneCenter } from './phoneCenter';
-import { MONDAY_MORNING } from './types';
+import { VERDICT_TIME } from '../../rules/verdict';
 
 jest.mock('expo-notifications', () => ({
   AndroidImportance: { DEFAULT: 5 },
@@ -23,7 +23,7 @@ afterEach(() => {
 });
 
 test("Monday 09:00 is the library's weekday 2", async () => {
-  await phoneCenter.add('verdict', MONDAY_MORNING, 'Ready');
+  await phoneCenter.add('verdict', VERDICT_TIME, 'Ready');
   expect(library.scheduleNotificationAsync).toHaveBeenCalledWith({
     identifier: 'verdict',
     content: { body: 'Ready' },

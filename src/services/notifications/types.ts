@@ -5,8 +5,6 @@ export interface WeeklyTime {
   minute: number;
 }
 
-export const MONDAY_MORNING: WeeklyTime = { weekday: 0, hour: 9, minute: 0 };
-
 export type ScheduleResult = 'scheduled' | 'safetyMode' | 'denied';
 
 export interface Notifications {
