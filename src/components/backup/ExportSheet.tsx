@@ -1,0 +1,65 @@
+import { useEffect, useState, type ReactElement } from 'react';
+import { removeBackupCopies } from '../../store/backupCopies';
+import {
+  exportBackup,
+  recordExport,
+  type Exported,
+} from '../../store/exportBackup';
+import { Button } from '../Button';
+import { Problem } from '../form/Problem';
+import { SheetText } from '../layers/confirm';
+import { useLayer } from '../layers/LayerHost';
+import { Sheet } from '../layers/Sheet';
+import { showToast } from '../toast';
+import { useSave } from '../useSave';
+import { Progress, stayOpen, useProgress } from './progress';
+
+export const ExportSheet = (): ReactElement => {
+  const { close } = useLayer();
+  const { save, problem } = useSave();
+  const { share, track } = useProgress();
+  const [offered, setOffered] = useState<Exported>();
+  const busy = share !== null;
+
+  useEffect(() => () => void removeBackupCopies(), []);
+
+  const finish = (exported: Exported): void => {
+    close();
+    // The file is out, even if its date cannot be noted.
+    void recordExport(exported).then(() =>
+      showToast({ message: 'Backup exported' })
+    );
+  };
+  const start = (): void =>
+    save(
+      () => track(exportBackup),
+      (exported) =>
+        exported.delivery === 'saved' ? finish(exported) : setOffered(exported)
+    );
+
+  return (
+    <Sheet
+      title={offered ? 'Did you save it?' : 'Export a backup'}
+      onCloseAttempt={busy ? stayOpen : undefined}
+    >
+      <SheetText>
+        {offered
+          ? 'Lives can’t see where a shared file goes. Check that it arrived before you rely on it.'
+          : 'The file holds every name and note, private ones too. Anyone who has it can read it, so keep it where only you can reach.'}
+      </SheetText>
+      <Problem message={problem} />
+      <Progress label="Exporting" share={share} />
+      {offered && !busy && (
+        <Button label="Yes, it’s saved" onPress={() => finish(offered)} />
+      )}
+      <Button
+        label={offered ? 'Export again' : 'Export'}
+        look={offered ? 'plain' : 'main'}
+        icon="export"
+        busy={busy}
+        onPress={start}
+      />
+      <Button label="Cancel" look="outline" disabled={busy} onPress={close} />
+    </Sheet>
+  );
+};

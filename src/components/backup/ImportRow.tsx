@@ -1,0 +1,60 @@
+import { useState, type ReactElement } from 'react';
+import { chooseBackup } from '../../store/importBackup';
+import { Button } from '../Button';
+import { Card } from '../Card';
+import { Problem } from '../form/Problem';
+import { SheetText } from '../layers/confirm';
+import { useLayer } from '../layers/LayerHost';
+import { openLayer } from '../layers/layers';
+import { Sheet } from '../layers/Sheet';
+import { ActionRow } from '../Row';
+import { useOnePress } from '../useSave';
+import { ImportSheet } from './ImportSheet';
+
+interface RefusalProps {
+  message: string;
+  onRetry: () => void;
+}
+
+const RefusalSheet = ({ message, onRetry }: RefusalProps): ReactElement => {
+  const { close } = useLayer();
+  return (
+    <Sheet title="Couldn’t import">
+      <Card>
+        <Problem message={message} />
+      </Card>
+      <SheetText>Nothing on this phone has changed.</SheetText>
+      <Button
+        label="Choose another file"
+        onPress={() => {
+          close();
+          onRetry();
+        }}
+      />
+    </Sheet>
+  );
+};
+
+export const ImportRow = (): ReactElement => {
+  const onePress = useOnePress();
+  const [checking, setChecking] = useState(false);
+
+  const choose = (): void =>
+    onePress(async () => {
+      const result = await chooseBackup(() => setChecking(true));
+      setChecking(false);
+      if (!result.ok)
+        openLayer(<RefusalSheet message={result.message} onRetry={choose} />);
+      else if (result.value) openLayer(<ImportSheet {...result.value} />);
+      return result;
+    });
+
+  return (
+    <ActionRow
+      icon="import"
+      label="Import backup"
+      caption={checking ? 'Checking the file…' : 'Replaces what is here'}
+      onPress={choose}
+    />
+  );
+};

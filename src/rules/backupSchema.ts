@@ -1,0 +1,166 @@
+import * as v from 'valibot';
+import { BACKUP_FORMAT, BACKUP_VERSION, type Backup } from './backup';
+import { isCalendarDate, isTimestamp } from './dates';
+import {
+  hasVisibleText,
+  textRefusal,
+  tidyText,
+  type TextFieldName,
+} from './text';
+import {
+  EVENT_KINDS,
+  EVENT_SOURCES,
+  FIGHT_COSTS,
+  LIFE_STYLES,
+  MAX_LIVES_CHOICES,
+  THEME_NAMES,
+  type EventKind,
+} from './types';
+
+// Each message finishes the sentence "… but must be".
+
+type Schema<Value> = v.GenericSchema<unknown, Value>;
+
+const DELTAS: Record<EventKind, readonly number[]> = {
+  fight: FIGHT_COSTS.map((cost) => -cost),
+  goodDay: [1],
+  unsafe: [0],
+  lastChance: [1],
+  restore: [0, 0.5, 1],
+};
+
+const either = (choices: readonly (string | number)[]): string =>
+  choices.join(', ').replace(/, ([^,]*)$/, ' or $1');
+
+const oneOf = <Choice extends string | number>(
+  choices: readonly Choice[]
+): Schema<Choice> => v.picklist(choices, either(choices));
+
+const stringThat = (
+  holds: (text: string) => boolean,
+  wanted: string
+): Schema<string> => v.pipe(v.string(wanted), v.check(holds, wanted));
+
+const multipleOf = (step: number, least: number): Schema<number> => {
+  const wanted = `${least} or more, in steps of ${step}`;
+  return v.pipe(
+    v.number(wanted),
+    v.check(
+      (amount) => amount >= least && Number.isSafeInteger(amount / step),
+      wanted
+    )
+  );
+};
+
+/** Held to the same rule as in the app's forms, and refused in its words. */
+const text = (field: TextFieldName): Schema<string> =>
+  v.pipe(
+    v.string('text'),
+    v.rawTransform(({ dataset: { value }, addIssue }) => {
+      const refusal = textRefusal(field, value);
+      if (refusal !== null) addIssue({ message: refusal });
+      return tidyText(field, value);
+    })
+  );
+
+const list = <Item>(item: Schema<Item>): Schema<Item[]> =>
+  v.array(item, 'a list');
+
+const RECORD = 'a record';
+const id = stringThat(
+  (value) => /^[^\0\uD800-\uDFFF]+$/u.test(value),
+  'plain text that is not empty'
+);
+const flag = v.boolean('true or false');
+const date = stringThat(isCalendarDate, 'a real date, like 2026-03-06');
+const timestamp = stringThat(
+  isTimestamp,
+  'a real time with its UTC offset, like 2026-03-06T23:30:00-08:00'
+);
+
+const settings = v.object(
+  {
+    theme: oneOf(THEME_NAMES),
+    lifeStyle: oneOf(LIFE_STYLES),
+    jokesEnabled: flag,
+    safetyMode: flag,
+    safetyModeSince: v.nullish(timestamp, null),
+    defaultFightCost: oneOf(FIGHT_COSTS),
+  },
+  RECORD
+);
+
+const person = v.object(
+  {
+    id,
+    name: text('name'),
+    startDate: date,
+    maxLives: oneOf(MAX_LIVES_CHOICES),
+    lastChanceUsed: flag,
+    createdAt: timestamp,
+    updatedAt: timestamp,
+  },
+  RECORD
+);
+
+const event = v.pipe(
+  v.object(
+    {
+      id,
+      personId: id,
+      kind: oneOf(EVENT_KINDS),
+      delta: v.number('a number'),
+      causeTag: v.pipe(
+        v.nullish(text('causeTag'), ''),
+        v.transform((label) => (hasVisibleText(label) ? label : null))
+      ),
+      note: v.nullish(text('note'), ''),
+      source: oneOf(EVENT_SOURCES),
+      at: timestamp,
+    },
+    RECORD
+  ),
+  v.forward(
+    v.check(
+      ({ kind, delta }) => DELTAS[kind].includes(delta),
+      ({ input: { kind } }) => `${either(DELTAS[kind])} for the kind ${kind}`
+    ),
+    ['delta']
+  )
+);
+
+const causeTag = v.object({ id, label: text('causeTag') }, RECORD);
+
+const tombstone = v.pipe(
+  v.object(
+    {
+      personId: id,
+      startDate: date,
+      endDate: date,
+      days: multipleOf(1, 1),
+      livesLost: multipleOf(0.5, 0),
+      cause: text('cause'),
+      epitaph: text('epitaph'),
+      createdAt: timestamp,
+    },
+    RECORD
+  ),
+  v.forward(
+    v.check(
+      ({ startDate, endDate }) => endDate >= startDate,
+      'on or after the start date'
+    ),
+    ['endDate']
+  )
+);
+
+export const backupSchema: Schema<Backup> = v.object({
+  format: v.literal(BACKUP_FORMAT),
+  version: v.literal(BACKUP_VERSION, `${BACKUP_VERSION}`),
+  exportedAt: timestamp,
+  settings,
+  people: list(person),
+  events: list(event),
+  causeTags: v.nullish(list(causeTag), []),
+  tombstones: v.nullish(list(tombstone), []),
+});
