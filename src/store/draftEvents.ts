@@ -1,12 +1,19 @@
 import { instantOf } from '../rules/dates';
 import { isTurningPoint, standingAfter } from '../rules/lives';
 import { withEvent, withoutEvent, type Timeline } from '../rules/timeline';
-import type { LifeEvent, Person, StoredEvent } from '../rules/types';
+import type {
+  LifeEvent,
+  Person,
+  Standing,
+  StoredEvent,
+  Timestamp,
+} from '../rules/types';
 import {
   deleteEventRow,
   insertEvents,
   readEvent,
   readTurningPoints,
+  type EventRow,
 } from '../storage/events';
 import { replayFrom } from '../storage/replay';
 import { Refused, type Draft } from './commit';
@@ -32,19 +39,30 @@ export const eventIn = async (
   return event;
 };
 
+/** Writes rows in one statement, and gives the last one's sequence. */
+const insertRows = async (
+  draft: Draft,
+  rows: readonly EventRow[]
+): Promise<number> => {
+  const lastSequence = await insertEvents(draft.sql, rows);
+  const firstSequence = lastSequence - rows.length + 1;
+  rows.forEach(({ livesAfter, ...event }, index) =>
+    changeTimeline(draft, event.personId, (timeline) =>
+      withEvent(timeline, { ...event, sequence: firstSequence + index })
+    )
+  );
+  return lastSequence;
+};
+
 /** Writes the row alone. Unless its lives are given, a replay must follow. */
 export const insertEvent = async (
   draft: Draft,
   event: LifeEvent & { sequence?: number },
   livesAfter = 0
-): Promise<StoredEvent> => {
-  const sequence = await insertEvents(draft.sql, [{ ...event, livesAfter }]);
-  const stored = { ...event, sequence };
-  changeTimeline(draft, event.personId, (timeline) =>
-    withEvent(timeline, stored)
-  );
-  return stored;
-};
+): Promise<StoredEvent> => ({
+  ...event,
+  sequence: await insertRows(draft, [{ ...event, livesAfter }]),
+});
 
 /** Removes the row alone; a replay must follow. */
 export const removeEvent = async (
@@ -74,32 +92,54 @@ export interface Logged {
   event: StoredEvent;
 }
 
-/** Adds a new event. In the usual case, the newest, no history is read. */
-export const appendEvent = async (
+/**
+ * The earliest time for an event that comes late, as when the clock was set
+ * back. Before a turning point it would count for nothing, and a turning point
+ * must follow all that led to it.
+ */
+const floorOf = async (
+  draft: Draft,
+  { kind, personId }: LifeEvent,
+  newestAt: Timestamp
+): Promise<Timestamp | undefined> =>
+  isTurningPoint(kind)
+    ? newestAt
+    : (await readTurningPoints(draft.sql, personId))[0]?.at;
+
+/**
+ * Adds new events, given in time order, and resolves with the last. In the
+ * usual case, when they are the newest, no history is read.
+ */
+export const appendEvents = async (
+  draft: Draft,
+  person: Person,
+  [first, ...later]: readonly [LifeEvent, ...LifeEvent[]]
+): Promise<Logged> => {
+  const newestAt = person.lastEventAt;
+  const inOrder =
+    newestAt === null || instantOf(first.at) >= instantOf(newestAt);
+  const floor = inOrder ? undefined : await floorOf(draft, first, newestAt);
+  const placed = (event: LifeEvent): LifeEvent =>
+    floor !== undefined && instantOf(floor) > instantOf(event.at)
+      ? { ...event, at: floor }
+      : event;
+
+  let standing: Standing = person;
+  const rows = [first, ...later].map(placed).map((event) => {
+    standing = standingAfter(standing, event, person.maxLives);
+    return { ...event, livesAfter: standing.lives };
+  });
+  const sequence = await insertRows(draft, rows);
+  return {
+    event: { ...placed(later.at(-1) ?? first), sequence },
+    person: inOrder
+      ? await putPerson(draft, { ...person, ...standing })
+      : await replayPerson(draft, person, instantOf(placed(first).at)),
+  };
+};
+
+export const appendEvent = (
   draft: Draft,
   person: Person,
   event: LifeEvent
-): Promise<Logged> => {
-  const newestAt = person.lastEventAt;
-  if (newestAt === null || instantOf(event.at) >= instantOf(newestAt)) {
-    const standing = standingAfter(person, event, person.maxLives);
-    return {
-      event: await insertEvent(draft, event, standing.lives),
-      person: await putPerson(draft, { ...person, ...standing }),
-    };
-  }
-
-  // The clock was set back. Before a turning point the event would count for
-  // nothing, and a turning point must follow all that led to it.
-  const floor = isTurningPoint(event.kind)
-    ? newestAt
-    : (await readTurningPoints(draft.sql, person.id))[0]?.at;
-  const at =
-    floor !== undefined && instantOf(floor) > instantOf(event.at)
-      ? floor
-      : event.at;
-  return {
-    event: await insertEvent(draft, { ...event, at }),
-    person: await replayPerson(draft, person, instantOf(at)),
-  };
-};
+): Promise<Logged> => appendEvents(draft, person, [event]);

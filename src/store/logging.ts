@@ -27,7 +27,7 @@ export const newEvent = (
   ...fields,
 });
 
-/** The way that every source takes. It refuses before it writes anything. */
+/** It refuses before it writes anything. */
 export const recordMoment = async (
   draft: Draft,
   personId: string,

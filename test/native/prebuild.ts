@@ -18,6 +18,10 @@ export const REPOSITORY = path.resolve(__dirname, '../..');
 /** Pass this to `beforeAll`: a prebuild is slow on a busy machine. */
 export const PREBUILD_TIMEOUT_MS = 180_000;
 
+/** The one file of a package that prebuild edits. */
+export const PATCHED_SOURCE =
+  'node_modules/react-native-android-widget/android/src/main/java/com/reactnativeandroidwidget/RNWidget.java';
+
 const NOT_COPIED = /^(\..*|node_modules|ios|android|dist|build|test-results)$/;
 
 export interface PrebuiltProject {
@@ -42,6 +46,11 @@ export const prebuild = async (
       cpSync(path.join(REPOSITORY, entry), inCopy(entry), { recursive: true });
     }
     symlinkSync(path.join(REPOSITORY, 'node_modules'), inCopy('node_modules'));
+    // The plugin finds this nearer copy, and leaves the checkout's packages alone.
+    cpSync(
+      path.join(REPOSITORY, PATCHED_SOURCE),
+      inCopy(`plugins/${PATCHED_SOURCE}`)
+    );
     await promisify(execFile)(
       process.execPath,
       [require.resolve('expo/bin/cli'), 'prebuild', '--no-install'],

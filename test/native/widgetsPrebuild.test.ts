@@ -2,7 +2,7 @@ import { readdirSync } from 'node:fs';
 import path from 'node:path';
 import { PBXNativeTarget, XcodeProject } from '@bacons/xcode';
 import { AndroidConfig } from 'expo/config-plugins';
-import { prebuild, PREBUILD_TIMEOUT_MS } from './prebuild';
+import { prebuild, PATCHED_SOURCE, PREBUILD_TIMEOUT_MS } from './prebuild';
 import type { PrebuiltProject } from './prebuild';
 
 const ANDROID_MAIN = 'android/app/src/main';
@@ -108,9 +108,7 @@ describe('Android', () => {
   });
 
   it('keeps one widget button from cancelling the other', () => {
-    const source = project.read(
-      'node_modules/react-native-android-widget/android/src/main/java/com/reactnativeandroidwidget/RNWidget.java'
-    );
+    const source = project.read(`plugins/${PATCHED_SOURCE}`);
     expect(source).toContain('(int) System.nanoTime()');
     expect(source).not.toContain('currentTimeMillis');
   });

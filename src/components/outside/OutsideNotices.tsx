@@ -1,1 +1,30 @@
-export const OutsideNotices = (): null => null;
+import { useEffect } from 'react';
+import { count } from '../../rules/wording';
+import { dismissTapRefusals, useOutside } from '../../store/outsideState';
+import { openLayer, useLayers } from '../layers/layers';
+import { showToast, useToast } from '../toast';
+import { StrandedNicknameSheet } from './StrandedNicknameSheet';
+
+/** Says what went wrong outside the app. It waits, so it never covers help or an Undo. */
+export const OutsideNotices = (): null => {
+  const refusals = useOutside((state) => state.tapRefusals);
+  const stranded = useOutside((state) => state.strandedNicknames[0]);
+  const covered = useLayers((layers) => layers.length > 0);
+  const toastShown = useToast((toast) => toast !== null);
+
+  useEffect(() => {
+    if (covered || toastShown || refusals.length === 0) return;
+    dismissTapRefusals();
+    showToast({
+      message: `${count(refusals.length, 'tap')} outside the app didn't count`,
+      detail: [...new Set(refusals)].join('. '),
+    });
+  }, [covered, toastShown, refusals]);
+
+  useEffect(() => {
+    if (stranded && !covered)
+      openLayer(<StrandedNicknameSheet kept={stranded} />);
+  }, [covered, stranded]);
+
+  return null;
+};

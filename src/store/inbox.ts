@@ -1,0 +1,94 @@
+import { tierAt } from '../rules/entitlement';
+import { isLocked } from '../rules/freeLimit';
+import type { Tap } from '../rules/sharedCopy';
+import { inTimeOrder, judgeTaps } from '../rules/taps';
+import { sharedCopy, type InboxFile } from '../services/sharedCopy';
+import { insertAppliedTaps, readAppliedTaps } from '../storage/appliedTaps';
+import type { Sql } from '../storage/connection';
+import { transact, type Draft } from './commit';
+import { appendEvents } from './draftEvents';
+import { newEvent } from './logging';
+import { useOutside } from './outsideState';
+import { useStore } from './state';
+
+/** Writes wait behind the inbox, so a read that hangs counts as failed. */
+const READ_LIMIT_MS = 1000;
+
+const readInbox = (): Promise<InboxFile[]> =>
+  new Promise((resolve, reject) => {
+    const limit = setTimeout(
+      () => reject(new Error('The inbox did not answer')),
+      READ_LIMIT_MS
+    );
+    void sharedCopy
+      .readInbox()
+      .then(resolve, reject)
+      .finally(() => clearTimeout(limit));
+  });
+
+/** Resolves to the refusals. A deleted person's taps are dropped without one. */
+const applyTaps = async (draft: Draft, taps: Tap[]): Promise<string[]> => {
+  await insertAppliedTaps(
+    draft.sql,
+    taps.map(({ id }) => id)
+  );
+  const { people, settings } = draft;
+  const allRefusals: string[] = [];
+  for (const person of people) {
+    const { accepted, refusals } = judgeTaps(
+      person,
+      taps.filter(({ personId }) => personId === person.id),
+      (at) =>
+        isLocked(person.id, people, tierAt(settings.entitlement, new Date(at)))
+    );
+    allRefusals.push(...refusals);
+    const [first, ...later] = accepted.map(
+      ({ personId, kind, delta, source, at }) =>
+        newEvent({ personId, kind, delta, source, at })
+    );
+    if (first) await appendEvents(draft, person, [first, ...later]);
+  }
+  return allRefusals;
+};
+
+const markSpent = (files: InboxFile[]): void =>
+  useOutside.setState(({ spentFiles }) => ({
+    spentFiles: new Map([
+      ...spentFiles,
+      ...files.map(({ name, tap }) => [name, tap?.id ?? null] as const),
+    ]),
+  }));
+
+/**
+ * Turns waiting taps into events, in one transaction. It needs its turn in
+ * the database's queue, and leaves the files for `publish` to remove.
+ */
+export const drainInbox = async (sql: Sql): Promise<void> => {
+  const { epoch } = useStore.getState().settings;
+  const files = (await readInbox())
+    .filter(({ name }) => !useOutside.getState().spentFiles.has(name))
+    .map(({ name, tap }) => ({
+      name,
+      tap: tap?.epoch === epoch ? tap : null,
+    }));
+  if (files.length === 0) return;
+
+  const taps = inTimeOrder(files.flatMap(({ tap }) => tap ?? []));
+  const applied = new Set(
+    await readAppliedTaps(
+      sql,
+      taps.map(({ id }) => id)
+    )
+  );
+  // Even if the transaction fails, a widget must not count these again.
+  markSpent(files.filter(({ tap }) => !tap || applied.has(tap.id)));
+  const waiting = taps.filter(({ id }) => !applied.has(id));
+  if (waiting.length === 0) return;
+
+  const refusals = await transact(sql, (draft) => applyTaps(draft, waiting));
+  markSpent(files);
+  if (refusals.length > 0)
+    useOutside.setState(({ tapRefusals }) => ({
+      tapRefusals: [...tapRefusals, ...refusals],
+    }));
+};
