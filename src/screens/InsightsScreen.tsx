@@ -1,11 +1,43 @@
-import type { ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 import { ScrollView } from 'react-native';
+import { useShallow } from 'zustand/react/shallow';
+import { PersonInsights } from '../components/insights/PersonInsights';
+import { PersonPicker } from '../components/insights/PersonPicker';
+import { TooFewMoments } from '../components/insights/TooFewMoments';
 import { tabContent, TabScreen, TabTitle } from '../components/TabScreen';
+import { isCurrent } from '../rules/freeLimit';
+import { useStore, type AppState } from '../store/state';
 
-export const InsightsScreen = (): ReactElement => (
-  <TabScreen>
-    <ScrollView contentContainerStyle={tabContent}>
-      <TabTitle>Insights</TabTitle>
-    </ScrollView>
-  </TabScreen>
-);
+const selectCurrentFirst = ({ people }: AppState): string[] =>
+  [
+    ...people.filter(isCurrent),
+    ...people.filter((person) => !isCurrent(person)),
+  ].map(({ id }) => id);
+
+export const InsightsScreen = (): ReactElement => {
+  const personIds = useStore(useShallow(selectCurrentFirst));
+  const [pickedId, setPickedId] = useState<string>();
+  const personId = personIds.find((id) => id === pickedId) ?? personIds[0];
+  // After an import, the same id can belong to another history.
+  const epoch = useStore(({ settings }) => settings.epoch);
+
+  return (
+    <TabScreen>
+      <ScrollView contentContainerStyle={tabContent}>
+        <TabTitle>Insights</TabTitle>
+        {personId === undefined ? (
+          <TooFewMoments message="Add someone first. Their fights and good days turn into a trend here." />
+        ) : (
+          <>
+            <PersonPicker
+              personIds={personIds}
+              selectedId={personId}
+              onSelect={setPickedId}
+            />
+            <PersonInsights key={`${epoch} ${personId}`} personId={personId} />
+          </>
+        )}
+      </ScrollView>
+    </TabScreen>
+  );
+};

@@ -38,8 +38,10 @@ const MIGRATIONS = [
     day INTEGER NOT NULL,
     livesAfter REAL NOT NULL
   ) STRICT;
-  CREATE INDEX eventsInOrder ON events (personId, instant);
-  CREATE INDEX eventsByKind ON events (personId, kind, instant);
+  -- The columns after "sequence" let Insights add up a history without its rows.
+  CREATE INDEX eventsInOrder ON events (personId, instant, sequence, kind, livesAfter);
+  CREATE INDEX eventsByKind ON events (personId, kind, instant, sequence, day, delta, causeTag);
+  CREATE INDEX goodParts ON events (personId, instant) WHERE kind = 'goodDay' AND note <> '';
   CREATE INDEX eventsByCause ON events (causeTag) WHERE causeTag IS NOT NULL;
 
   CREATE TABLE causeTags (id TEXT PRIMARY KEY, label TEXT NOT NULL) STRICT;

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { Rect, Svg } from 'react-native-svg';
 import { useTheme } from '../../theme/context';
-import { space } from '../../theme/scale';
+import { chartSize, percent } from './scale';
 
 const BLOCKS = 16;
 const BLOCK_FILL = 0.8;
@@ -12,12 +12,10 @@ interface BarProps {
   color: string;
 }
 
-const percent = (share: number): string => `${share * 100}%`;
-
 /** A level bar on a track, as wide as its parent. */
 export const Bar = ({ share, color }: BarProps): ReactElement => {
   const { colors, pixelated } = useTheme();
-  const height = pixelated ? space.m : space.s;
+  const height = pixelated ? chartSize.block : chartSize.bar;
   const rounded = { height, rx: height / 2 };
   const lit = Math.ceil(share * BLOCKS);
   return (

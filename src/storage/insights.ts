@@ -1,0 +1,38 @@
+import type { GoodPart, Tally, WeekdayLoss } from '../rules/insights';
+import type { Sql } from './connection';
+
+const GOOD_PARTS = `FROM events INDEXED BY goodParts
+  WHERE personId = ?1 AND kind = 'goodDay' AND note <> ''`;
+
+export const readTally = (sql: Sql, personId: string): Promise<Tally> =>
+  sql.json(
+    `SELECT json_object(
+       'fights', (SELECT count(*) FROM events WHERE personId = ?1 AND kind = 'fight'),
+       'goodDays', (SELECT count(*) FROM events WHERE personId = ?1 AND kind = 'goodDay'),
+       'goodParts', (SELECT count(*) ${GOOD_PARTS}))`,
+    personId
+  );
+
+/** Day 0 was a Thursday. Beside max(), `sequence` comes from the latest fight. */
+export const readLossByWeekday = (
+  sql: Sql,
+  personId: string
+): Promise<WeekdayLoss[]> =>
+  sql.all(
+    `SELECT (day % 7 + 10) % 7 AS weekday, -sum(delta) AS livesLost,
+       max(instant) AS latestInstant, sequence AS latestSequence
+     FROM events WHERE personId = ? AND kind = 'fight' GROUP BY weekday`,
+    personId
+  );
+
+/** Newest first. */
+export const readGoodParts = (
+  sql: Sql,
+  personId: string,
+  limit: number
+): Promise<GoodPart[]> =>
+  sql.all(
+    `SELECT id, note, at ${GOOD_PARTS} ORDER BY instant DESC, sequence DESC LIMIT ?2`,
+    personId,
+    limit
+  );
