@@ -1,0 +1,128 @@
+import { act, fireEvent, render, screen, waitFor } from '@testing-library/react-native';
+import { Platform } from 'react-native';
+import { State } from 'react-native-gesture-handler';
+import { fireGestureHandler, getByGestureTestId } from 'react-native-gesture-handler/jest-utils';
+import { DateTimePickerAndroid } from '@react-native-community/datetimepicker';
+import { App } from '../../App';
+import { useLayers } from '../../src/components/layers/layers';
+import { hideToast } from '../../src/components/toast';
+import { useReduceMotion } from '../../src/store/accessibility';
+import { add, dump, freshInstall, launch, restart } from '../store';
+import { actionSheet, backButton } from './phone';
+
+const PATIENCE = { timeout: 10_000 };
+const find = (role, name) => screen.findByRole(role, { name, disabled: false }, PATIENCE);
+const lives = (label) => screen.findByLabelText(`${label} lives`, {}, PATIENCE);
+
+const tap = async (...names) => {
+  for (const name of names) {
+    const button = await find('button', name);
+    await act(async () => fireEvent.press(button));
+  }
+};
+
+const type = async (label, text) => fireEvent.changeText(await screen.findByLabelText(label), text);
+
+const swipe = (translationY) =>
+  act(async () =>
+    fireGestureHandler(getByGestureTestId('stage-swipe'), [
+      { state: State.BEGAN, translationY: 0 },
+      { state: State.ACTIVE, translationY },
+      { state: State.END, translationY, velocityY: 0 },
+    ])
+  );
+
+const fight = async () => {
+  await swipe(120);
+  await tap('Fight −1');
+};
+
+const open = async () => {
+  useLayers.setState([], true);
+  hideToast();
+  render(<App started={Promise.resolve()} />);
+  await act(async () => {});
+};
+
+beforeEach(() => useReduceMotion.setState(false));
+
+test('from onboarding to a tombstone that outlasts a restart', async () => {
+  await launch();
+  await open();
+  await tap('Continue', 'Continue', 'Continue', 'Start', 'Add person');
+  await type('Name', 'Sam');
+  fireEvent.press(await find('radio', '3 lives'));
+  await tap('Save', 'Open Sam');
+  await lives('Sam, 3 of 3');
+
+  await swipe(-120);
+  expect(await screen.findByText('Already full')).toBeTruthy();
+  for (let count = 0; count < 3; count++) await fight();
+  await tap('One last chance');
+  await lives('Sam, 1 of 3');
+  await fight();
+  await tap('Send to archive');
+  await type('Epitaph', 'Loved the dog more');
+  await tap('Save');
+  await find('button', "Open Sam's tombstone");
+
+  screen.unmount();
+  await restart();
+  await open();
+  fireEvent.press(await find('tab', 'Archive'));
+  expect(await screen.findByText('“Loved the dog more”')).toBeTruthy();
+  expect(dump().tombstones).toMatchObject([{ days: 1, livesLost: 4 }]);
+});
+
+describe('with Sam', () => {
+  beforeEach(async () => {
+    await freshInstall();
+    await add();
+    await open();
+  });
+
+  test('holding the fight button leads to help, and the banner stays', async () => {
+    fireEvent(await find('button', 'Log a fight with Sam'), 'longPress');
+    await actionSheet.choose('I felt unsafe');
+    await find('heading', 'Safety help');
+    await tap('Close');
+    await find('button', 'Support is one tap away');
+    await lives('Sam, 5 of 5');
+    expect(dump().events).toMatchObject([{ kind: 'unsafe', delta: 0 }]);
+  });
+
+  test("the platform's picker sets the start date", async () => {
+    const picked = new Date(2024, 1, 29, 9, 30);
+    await tap('Add person');
+    await type('Name', 'Alex');
+    if (Platform.OS === 'ios') {
+      fireEvent(screen.getByLabelText('Together since'), 'valueChange', {}, picked);
+    } else {
+      jest.spyOn(DateTimePickerAndroid, 'open').mockImplementation(({ onValueChange }) => onValueChange({}, picked));
+      await tap(/^Together since/);
+    }
+    await tap('Save');
+    await waitFor(() => expect(dump().people[1]).toMatchObject({ name: 'Alex', startDate: '2024-02-29' }));
+  });
+
+  test('the back button closes a sheet first, and asks before dropping a note', async () => {
+    await tap('Open Sam', 'Fight');
+    await type('Note', 'Half a thought');
+    await backButton.press();
+    await tap('Keep editing');
+    expect(screen.getByLabelText('Note').props.value).toBe('Half a thought');
+    await backButton.press();
+    await tap('Discard');
+    await find('button', 'Good day');
+    await backButton.press();
+    await find('button', 'Open Sam');
+    expect(dump().events).toEqual([]);
+  });
+
+  test('every tab opens', async () => {
+    for (const name of ['Archive', 'Insights', 'Settings']) {
+      fireEvent.press(await find('tab', name));
+      expect(await find('heading', name)).toBeTruthy();
+    }
+  });
+});
