@@ -24,5 +24,8 @@ export const buyLifetime = async (app: App) => {
 export const makeStore = (app: App, behaviour: TestStoreBehaviour) =>
   app.page.evaluate((next) => window.testStore.setBehaviour(next), behaviour);
 
+/** The stand-in is loaded after the first screen, and holds nothing before. */
 export const pendingNotifications = (app: App) =>
-  app.page.evaluate(() => [...window.testNotifications.scheduled.values()]);
+  app.page.evaluate(() => [
+    ...(window.testNotifications?.scheduled.values() ?? []),
+  ]);

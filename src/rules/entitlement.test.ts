@@ -1,5 +1,5 @@
 import fc from 'fast-check';
-import { tierAt } from './entitlement';
+import { isWorthCaching, tierAt } from './entitlement';
 import type { Entitlement } from './types';
 
 const WEEK_MS = 7 * 86_400_000;
@@ -34,4 +34,20 @@ test('owning nothing applies at once', () => {
   const none: Entitlement = { ...monthly(0, null), tier: 'free', plan: null };
   expect(tierAt(none, new Date(0))).toBe('free');
   expect(tierAt(null, new Date(0))).toBe('free');
+});
+
+test('only an answer that changes something is worth caching', () => {
+  const HOUR_MS = 3_600_000;
+  const none: Entitlement = { ...monthly(0, null), tier: 'free', plan: null };
+  const expiring = monthly(0, WEEK_MS);
+  const open = monthly(0, null);
+  expect(isWorthCaching(none, null)).toBe(false);
+  expect(isWorthCaching(monthly(HOUR_MS, WEEK_MS), expiring)).toBe(false);
+  expect(isWorthCaching(monthly(HOUR_MS - 1, null), open)).toBe(false);
+
+  expect(isWorthCaching(open, null)).toBe(true);
+  expect(isWorthCaching(none, open)).toBe(true);
+  expect(isWorthCaching(monthly(HOUR_MS, null), open)).toBe(true);
+  expect(isWorthCaching(monthly(0, 5 * WEEK_MS), expiring)).toBe(true);
+  expect(isWorthCaching({ ...open, plan: 'yearly' }, open)).toBe(true);
 });

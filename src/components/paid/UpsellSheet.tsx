@@ -24,6 +24,7 @@ import {
   STORE_REPLIES,
   UNLOCKED,
 } from './planWording';
+import { StandInNote } from './StandInNote';
 import { usePlans } from './usePlans';
 import { useStoreRequest } from './useStoreRequest';
 
@@ -69,7 +70,6 @@ const UpsellSheet = (): ReactElement => {
     products?.find(({ plan }) => plan === chosen) ?? products?.[0];
   const news = outcome ?? (listing?.status === 'ok' ? null : listing?.status);
   const reply = news && news !== 'unlocked' ? STORE_REPLIES[news] : null;
-  const label = storeLabel();
 
   const proceed = (): void => {
     setOutcome(null);
@@ -96,11 +96,7 @@ const UpsellSheet = (): ReactElement => {
             {describeTerms(product)}
           </Text>
         )}
-        {label !== null && (
-          <Text variant="label" tone="lastChance">
-            {`${label}: no money is taken`}
-          </Text>
-        )}
+        <StandInNote label={storeLabel()}>no money is taken</StandInNote>
         <Problem message={reply?.message} />
         {reply && (
           <Text variant="caption" tone="secondText">

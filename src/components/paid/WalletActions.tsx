@@ -1,1 +1,47 @@
-export const WalletActions = (_props: { personId: string }): null => null;
+import type { ReactElement } from 'react';
+import { useIsPaid } from '../../store/purchases';
+import { useAllows, usePerson, useTombstone } from '../../store/selectors';
+import { Group } from '../Group';
+import { openLayer } from '../layers/layers';
+import { ActionRow } from '../Row';
+import { PAID_TIER } from './planWording';
+import { openUpsell } from './UpsellSheet';
+import { ADD_TO_WALLET, WalletSheet } from './WalletSheet';
+
+export const WalletActions = ({
+  personId,
+}: {
+  personId: string;
+}): ReactElement | null => {
+  const person = usePerson(personId);
+  const tombstone = useTombstone(personId);
+  const paid = useIsPaid();
+  const mayPrompt = useAllows('upsellPrompts');
+  if (!person || !tombstone || !(paid || mayPrompt)) return null;
+
+  return (
+    <Group>
+      {paid ? (
+        <ActionRow
+          icon="wallet"
+          label={ADD_TO_WALLET}
+          caption={
+            tombstone.walletPassId === null
+              ? undefined
+              : 'You have made this card before'
+          }
+          onPress={() =>
+            openLayer(<WalletSheet person={person} tombstone={tombstone} />)
+          }
+        />
+      ) : (
+        <ActionRow
+          icon="lock"
+          label={ADD_TO_WALLET}
+          caption={`Keep this card in your wallet, with ${PAID_TIER}`}
+          onPress={openUpsell}
+        />
+      )}
+    </Group>
+  );
+};

@@ -1,15 +1,14 @@
-import { useRef, useState } from 'react';
 import type { Plan } from '../../rules/types';
 import {
   buyPlan,
   restorePurchases,
   type PurchaseOutcome,
 } from '../../store/purchases';
+import { useOneAtATime } from './useOneAtATime';
 
 type Request = Plan | 'restore';
 
 interface StoreRequest {
-  /** What the store is working on. */
   running: Request | null;
   send: (request: Request) => void;
 }
@@ -18,20 +17,14 @@ interface StoreRequest {
 export const useStoreRequest = (
   onOutcome: (outcome: PurchaseOutcome) => void
 ): StoreRequest => {
-  const [running, setRunning] = useState<Request | null>(null);
-  // State alone would let two taps in one frame through.
-  const busy = useRef(false);
-
-  const send = async (request: Request): Promise<void> => {
-    if (busy.current) return;
-    busy.current = true;
-    setRunning(request);
-    onOutcome(
-      await (request === 'restore' ? restorePurchases() : buyPlan(request))
-    );
-    busy.current = false;
-    setRunning(null);
+  const { running, run } = useOneAtATime<Request>();
+  return {
+    running,
+    send: (request) =>
+      run(request, () =>
+        (request === 'restore' ? restorePurchases() : buyPlan(request)).then(
+          onOutcome
+        )
+      ),
   };
-
-  return { running, send: (request) => void send(request) };
 };

@@ -26,7 +26,7 @@ const NotificationRow = (): ReactElement => {
   const denied = useNotificationDenied();
   const caption = denied
     ? 'Notifications for Lives are off in your phone’s settings'
-    : 'Monday mornings. It names no one.';
+    : 'Mondays, with no names';
   return (
     <SwitchRow
       icon="bell"

@@ -1,29 +1,23 @@
-// Metro's inline requires load the library at the first call, not at start-up.
-import {
-  AndroidImportance,
-  cancelScheduledNotificationAsync,
-  dismissNotificationAsync,
-  getNotificationChannelAsync,
-  getPermissionsAsync,
-  requestPermissionsAsync,
-  SchedulableTriggerInputTypes,
-  scheduleNotificationAsync,
-  setNotificationChannelAsync,
-} from 'expo-notifications';
+import type * as Library from 'expo-notifications';
 import { Platform } from 'react-native';
 import type { NotificationCenter } from './types';
 
 const CHANNEL_ID = 'weekly-summary';
+
+// Importing it is slow, and throws in Expo Go on Android, so a call loads it.
+const library = (): typeof Library =>
+  // eslint-disable-next-line @typescript-eslint/no-require-imports
+  require('expo-notifications') as typeof Library;
 
 /**
  * Android reports "never asked" and "refused once" alike. The channel is made
  * just before the first prompt, so having it means that the prompt was shown.
  */
 const createChannel = async (): Promise<'created' | 'existed'> => {
-  if (await getNotificationChannelAsync(CHANNEL_ID)) return 'existed';
-  await setNotificationChannelAsync(CHANNEL_ID, {
+  if (await library().getNotificationChannelAsync(CHANNEL_ID)) return 'existed';
+  await library().setNotificationChannelAsync(CHANNEL_ID, {
     name: 'Weekly summary',
-    importance: AndroidImportance.DEFAULT,
+    importance: library().AndroidImportance.DEFAULT,
     showBadge: false,
   });
   return 'created';
@@ -33,18 +27,20 @@ export const phoneCenter: NotificationCenter = {
   isAllowed: async () => {
     const wasAsked =
       Platform.OS === 'android' && (await createChannel()) === 'existed';
-    const { granted, canAskAgain } = await getPermissionsAsync();
+    const { granted, canAskAgain } = await library().getPermissionsAsync();
     if (granted || wasAsked || !canAskAgain) return granted;
-    const reply = await requestPermissionsAsync({ ios: { allowAlert: true } });
+    const reply = await library().requestPermissionsAsync({
+      ios: { allowAlert: true },
+    });
     return reply.granted;
   },
 
   add: async (id, { weekday, hour, minute }, text) => {
-    await scheduleNotificationAsync({
+    await library().scheduleNotificationAsync({
       identifier: id,
       content: { body: text },
       trigger: {
-        type: SchedulableTriggerInputTypes.WEEKLY,
+        type: library().SchedulableTriggerInputTypes.WEEKLY,
         channelId: CHANNEL_ID,
         // The library counts from Sunday as 1.
         weekday: ((weekday + 1) % 7) + 1,
@@ -56,8 +52,8 @@ export const phoneCenter: NotificationCenter = {
 
   remove: async (id) => {
     await Promise.all([
-      cancelScheduledNotificationAsync(id),
-      dismissNotificationAsync(id),
+      library().cancelScheduledNotificationAsync(id),
+      library().dismissNotificationAsync(id),
     ]);
   },
 };

@@ -1,13 +1,19 @@
-import WalletManager, { type WalletError } from 'react-native-wallet-manager';
+import type * as Library from 'react-native-wallet-manager';
 import type { DeliverPass } from './types';
+
+// Importing it throws where its native half is absent, so only a pass loads it.
+const walletManager = (): typeof Library.default =>
+  // eslint-disable-next-line @typescript-eslint/no-require-imports
+  (require('react-native-wallet-manager') as typeof Library).default;
 
 // The library's call for a file reports success even after a cancel.
 export const deliverPass: DeliverPass = async (fileUri) => {
   try {
-    await WalletManager.addPassFromUrl(fileUri);
+    await walletManager().addPassFromUrl(fileUri);
     return 'added';
   } catch (error) {
-    if ((error as WalletError).code === 'USER_CANCELLED') return 'cancelled';
+    if ((error as Library.WalletError).code === 'USER_CANCELLED')
+      return 'cancelled';
     throw error;
   }
 };

@@ -19,6 +19,7 @@ const removeLeftovers = (): void => {
 };
 
 export const walletPass: WalletPass = {
+  label: null,
   addTombstone: async (tombstone, name) => {
     const credentials = readCredentials();
     if (Platform.OS === 'ios' && !credentials) {

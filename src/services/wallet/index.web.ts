@@ -11,6 +11,7 @@ Object.assign(globalThis, { testWallet });
 
 /** A stand-in: it builds nothing and gives a fake id. */
 export const walletPass: WalletPass = {
+  label: 'Test wallet',
   addTombstone: ({ personId }) => {
     const { status } = testWallet;
     return Promise.resolve(

@@ -12,7 +12,10 @@ jest.mock('react-native-view-shot', () => ({
   captureRef: jest.fn(),
   releaseCapture: jest.fn(),
 }));
-jest.mock('react-native-wallet-manager', () => ({ addPassFromUrl: jest.fn() }));
+jest.mock('react-native-wallet-manager', () => ({
+  __esModule: true,
+  default: { addPassFromUrl: jest.fn() },
+}));
 jest.mock('./buildPass', () => ({ buildPass: () => new Uint8Array([1]) }));
 jest.mock('./credentials');
 
