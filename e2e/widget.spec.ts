@@ -62,6 +62,27 @@ test('acceptance check 11: a widget tap shows on opening the app, with its sourc
   await expect.poll(() => inboxOf(page)).toEqual([]);
 });
 
+test('the first screen never shows the lives from before a tap', async ({
+  app,
+  page,
+}) => {
+  await pinSam(app);
+  await tapWidget(page, -0.5);
+  await page.addInitScript(() => {
+    window.shown = new Set();
+    new MutationObserver(() => {
+      const lives = document.querySelector('[role=img][aria-label^="Sam,"]');
+      if (lives) window.shown.add(lives.ariaLabel);
+    }).observe(document, { subtree: true, childList: true, attributes: true });
+  });
+  await page.reload();
+  await expect.poll(() => inboxOf(page)).toEqual([]);
+  await expect(app.lives('Sam, 4.5 of 5')).toBeVisible();
+  expect(await page.evaluate(() => [...window.shown])).toEqual([
+    'Sam, 4.5 of 5 lives',
+  ]);
+});
+
 test('a refused tap is reported once', async ({ app, page }) => {
   const notice = app.text("1 tap outside the app didn't count");
   await pinSam(app);

@@ -85,10 +85,12 @@ export const kill = async () => {
   return file;
 };
 
-/** Starts as the app does, up to the first screen. */
-export const start = () => {
-  void loadRecords();
-  return followOutside();
+/** Starts as the app does, up to the work that waits for a paint. */
+export const start = async () => {
+  const loaded = loadRecords();
+  followOutside();
+  await loaded;
+  await idle();
 };
 
 export const relaunch = async () => {

@@ -1,8 +1,11 @@
 import { instantOf } from './dates';
+import { tierAt } from './entitlement';
+import { isLocked } from './freeLimit';
 import { standingAfter, statusOf } from './lives';
 import { momentRefusal } from './refusals';
+import type { Settings } from './settings';
 import type { Tap } from './sharedCopy';
-import type { Person, Timestamp } from './types';
+import type { Person } from './types';
 
 /** Oldest first and each id once, in whatever order the files were listed. */
 export const inTimeOrder = (taps: readonly Tap[]): Tap[] =>
@@ -12,28 +15,40 @@ export const inTimeOrder = (taps: readonly Tap[]): Tap[] =>
     .map(({ tap }) => tap);
 
 export interface JudgedTaps {
+  /** As the accepted taps leave them. */
+  person: Person;
   accepted: Tap[];
   /** One reason for each tap that makes no event. */
   refusals: string[];
 }
 
-/** Runs the ordinary rule over one person's taps, each on top of the last. */
+/** Runs the ordinary rule over a person's taps, each by the tier at its own time. */
 export const judgeTaps = (
   before: Person,
   taps: readonly Tap[],
-  wasLockedAt: (at: Timestamp) => boolean
+  { people, settings }: { people: Person[]; settings: Settings }
 ): JudgedTaps => {
-  const judged: JudgedTaps = { accepted: [], refusals: [] };
-  let person = before;
-  for (const tap of taps) {
-    const refusal = momentRefusal(person, tap.kind, wasLockedAt(tap.at));
+  const judged: JudgedTaps = { person: before, accepted: [], refusals: [] };
+  for (const tap of taps.filter(({ personId }) => personId === before.id)) {
+    const { person } = judged;
+    const tier = tierAt(settings.entitlement, new Date(tap.at));
+    const locked = isLocked(person.id, people, tier);
+    const refusal = momentRefusal(person, tap.kind, locked);
     if (refusal !== null) {
       judged.refusals.push(refusal);
       continue;
     }
     judged.accepted.push(tap);
     const standing = standingAfter(person, tap, person.maxLives);
-    person = { ...person, ...standing, status: statusOf(standing, false) };
+    judged.person = {
+      ...person,
+      ...standing,
+      status: statusOf(standing, false),
+    };
   }
   return judged;
 };
+
+/** True of every tap that has become an event, so no database is needed to skip those. */
+export const isBehind = (tap: Tap, { lastEventAt }: Person): boolean =>
+  lastEventAt !== null && instantOf(tap.at) <= instantOf(lastEventAt);

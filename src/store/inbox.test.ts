@@ -57,7 +57,7 @@ afterEach(async () => {
   await kill();
 });
 
-test("case 20: Friday's tap keeps its time and its day, and has landed when start-up resolves", async () => {
+test("case 20: Friday's tap keeps its time and its day", async () => {
   const at = '2026-03-06T23:58:00-08:00';
   leaveInInbox(tapFor(sam, { at }));
   await kill();
@@ -99,6 +99,43 @@ test('case 22: a crash between the commit and the clean-up counts nothing twice'
     taps.map(({ id }) => id).sort()
   );
   expect(files.inbox.size).toBe(0);
+});
+
+describe('at launch', () => {
+  const livesShown = async (fail = false) => {
+    await kill();
+    if (fail) sqlite.failIf = (source) => source === 'COMMIT';
+    const shown = [];
+    useStore.subscribe(({ people }) =>
+      shown.push([people[0].lives, dump().events.length])
+    );
+    await start();
+    return shown;
+  };
+
+  test('the lives show before the write, and stay', async () => {
+    leaveInInbox(tapFor(sam));
+    expect((await livesShown()).slice(1)).toEqual([
+      [4.5, 0],
+      [4.5, 1],
+    ]);
+  });
+
+  test('taps that landed before a crash never show twice', async () => {
+    leaveInInbox(tapFor(sam));
+    await livesShown();
+    expect(files.inbox.size).toBe(1);
+    expect(new Set((await livesShown()).map(([lives]) => lives))).toEqual(
+      new Set([4.5])
+    );
+  });
+
+  test('a failed write leaves the saved lives, and the tap for later', async () => {
+    leaveInInbox(tapFor(sam));
+    expect((await livesShown(true)).at(-1)).toEqual([5, 0]);
+    await relaunch();
+    expect(personOf(sam).lives).toBe(4.5);
+  });
 });
 
 test('files stay until a snapshot that counts them is written', async () => {

@@ -1,7 +1,6 @@
-import { tierAt } from '../rules/entitlement';
-import { isLocked } from '../rules/freeLimit';
 import type { Tap } from '../rules/sharedCopy';
-import { inTimeOrder, judgeTaps } from '../rules/taps';
+import { inTimeOrder, isBehind, judgeTaps } from '../rules/taps';
+import type { Person } from '../rules/types';
 import { sharedCopy, type InboxFile } from '../services/sharedCopy';
 import { insertAppliedTaps, readAppliedTaps } from '../storage/appliedTaps';
 import type { Sql } from '../storage/connection';
@@ -14,7 +13,7 @@ import { useStore } from './state';
 /** Writes wait behind the inbox, so a read that hangs counts as failed. */
 const READ_LIMIT_MS = 1000;
 
-const readInbox = (): Promise<InboxFile[]> =>
+export const readInbox = (): Promise<InboxFile[]> =>
   new Promise((resolve, reject) => {
     const limit = setTimeout(
       () => reject(new Error('The inbox did not answer')),
@@ -32,15 +31,9 @@ const applyTaps = async (draft: Draft, taps: Tap[]): Promise<string[]> => {
     draft.sql,
     taps.map(({ id }) => id)
   );
-  const { people, settings } = draft;
   const allRefusals: string[] = [];
-  for (const person of people) {
-    const { accepted, refusals } = judgeTaps(
-      person,
-      taps.filter(({ personId }) => personId === person.id),
-      (at) =>
-        isLocked(person.id, people, tierAt(settings.entitlement, new Date(at)))
-    );
+  for (const person of draft.people) {
+    const { accepted, refusals } = judgeTaps(person, taps, draft);
     allRefusals.push(...refusals);
     const [first, ...later] = accepted.map(
       ({ personId, kind, delta, source, at }) =>
@@ -59,21 +52,24 @@ const markSpent = (files: InboxFile[]): void =>
     ]),
   }));
 
-/**
- * Turns waiting taps into events, in one transaction. It needs its turn in
- * the database's queue, and leaves the files for `publish` to remove.
- */
-export const drainInbox = async (sql: Sql): Promise<void> => {
+/** The files that are news. A tap of another epoch is as void as a malformed one. */
+const unspent = (inbox: InboxFile[]): InboxFile[] => {
   const { epoch } = useStore.getState().settings;
-  const files = (await readInbox())
+  return inbox
     .filter(({ name }) => !useOutside.getState().spentFiles.has(name))
-    .map(({ name, tap }) => ({
-      name,
-      tap: tap?.epoch === epoch ? tap : null,
-    }));
-  if (files.length === 0) return;
+    .map(({ name, tap }) => ({ name, tap: tap?.epoch === epoch ? tap : null }));
+};
 
-  const taps = inTimeOrder(files.flatMap(({ tap }) => tap ?? []));
+const tapsIn = (files: InboxFile[]): Tap[] =>
+  inTimeOrder(files.flatMap(({ tap }) => tap ?? []));
+
+/** One transaction. The files stay, for `publish` to remove. */
+const land = async (
+  sql: Sql,
+  files: InboxFile[],
+  savedPeople: Person[]
+): Promise<void> => {
+  const taps = tapsIn(files);
   const applied = new Set(
     await readAppliedTaps(
       sql,
@@ -85,10 +81,48 @@ export const drainInbox = async (sql: Sql): Promise<void> => {
   const waiting = taps.filter(({ id }) => !applied.has(id));
   if (waiting.length === 0) return;
 
-  const refusals = await transact(sql, (draft) => applyTaps(draft, waiting));
+  const refusals = await transact(sql, (draft) => {
+    draft.people = savedPeople;
+    return applyTaps(draft, waiting);
+  });
   markSpent(files);
   if (refusals.length > 0)
     useOutside.setState(({ tapRefusals }) => ({
       tapRefusals: [...tapRefusals, ...refusals],
     }));
+};
+
+/** Turns waiting taps into events. It needs its turn in the database's queue. */
+export const drainInbox = async (sql: Sql): Promise<void> => {
+  const files = unspent(await readInbox());
+  if (files.length > 0) await land(sql, files, useStore.getState().people);
+};
+
+/**
+ * The same, but the lives show at once, so that the first screen neither waits
+ * for the write nor jumps after it. The taps are safe in their files meanwhile.
+ */
+export const drainAtLaunch = async (
+  sql: Sql,
+  inbox: InboxFile[]
+): Promise<void> => {
+  const files = unspent(inbox);
+  if (files.length === 0) return;
+  const saved = useStore.getState();
+  const taps = tapsIn(files);
+  const expected = saved.people.map(
+    (person) =>
+      judgeTaps(
+        person,
+        taps.filter((tap) => !isBehind(tap, person)),
+        saved
+      ).person
+  );
+  useStore.setState({ people: expected });
+  try {
+    await land(sql, files, saved.people);
+  } finally {
+    if (useStore.getState().people === expected)
+      useStore.setState({ people: saved.people });
+  }
 };

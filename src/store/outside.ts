@@ -7,7 +7,7 @@ import { sharedCopy } from '../services/sharedCopy';
 import type { Sql } from '../storage/connection';
 import { withDatabase } from '../storage/database';
 import { beforeEachCommit } from './commit';
-import { drainInbox } from './inbox';
+import { drainAtLaunch, drainInbox, readInbox } from './inbox';
 import { loadRecords } from './load';
 import { putAllNicknamesBack, selectLinks, syncNicknames } from './nicknames';
 import { useOutside } from './outsideState';
@@ -67,20 +67,27 @@ const snapshotForWidget = async (): Promise<Snapshot | null> => {
   return selectSnapshot(useStore.getState());
 };
 
-/**
- * Keeps widgets, shortcuts and nicknames in step with the store. Resolves once
- * the records have loaded and the taps that waited have landed; never rejects.
- */
-export const followOutside = async (): Promise<void> => {
+const launch = async (): Promise<void> => {
+  // Read while the database opens, so that it is there for the first screen.
+  const inbox = readInbox().catch(() => []);
+  await firstLoad();
+  if (isReady())
+    await withDatabase(async (sql) => drainAtLaunch(sql, await inbox)).catch(
+      () => undefined
+    );
+  // Not sooner: lives that are shown but not yet saved must not be published.
+  useStore.subscribe(followChange);
+  publishSoon();
+  syncNicknamesSoon();
+};
+
+/** Keeps widgets, shortcuts and nicknames in step with the store. */
+export const followOutside = (): void => {
   beforeEachCommit(drainBeforeCommit);
   registerWidget(snapshotForWidget);
   sharedCopy.onTap(catchUp);
   onForeground(catchUp);
-  await firstLoad();
-  await drain();
-  useStore.subscribe(followChange);
-  publishSoon();
-  syncNicknamesSoon();
+  void launch();
 };
 
 /** For Erase. It uses the database, so call it outside any database job. */
