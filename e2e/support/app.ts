@@ -1,10 +1,18 @@
-import { expect, type Locator, type Page } from '@playwright/test';
+import {
+  expect,
+  type CDPSession,
+  type Locator,
+  type Page,
+} from '@playwright/test';
 
 /** A logging button ignores a second press for this long. */
 const DOUBLE_TAP_MS = 400;
 
 /** Drives the app as a user does: by role, by name and by touch. */
 export class App {
+  /** Never detached, since that would put an offline page back online. */
+  private devTools?: CDPSession;
+
   constructor(readonly page: Page) {}
 
   button = (name: string | RegExp) =>
@@ -75,7 +83,9 @@ export class App {
     await target.click({ trial: true });
     const box = (await target.boundingBox())!;
     const [x, y] = [box.x + box.width / 2, box.y + box.height / 2];
-    const cdp = await this.page.context().newCDPSession(this.page);
+    const cdp = (this.devTools ??= await this.page
+      .context()
+      .newCDPSession(this.page));
     const touch = (type, share) =>
       cdp.send('Input.dispatchTouchEvent', {
         type,
@@ -88,7 +98,6 @@ export class App {
     if (holdMs) await this.page.waitForTimeout(holdMs);
     await whileHeld();
     await touch('touchEnd', 1);
-    await cdp.detach();
   }
 
   hold = (target: Locator) =>

@@ -1,10 +1,11 @@
-import { useEffect, type ReactElement } from 'react';
-import { AccessibilityInfo, Animated, Platform, View } from 'react-native';
+import { memo, useDeferredValue, useEffect, type ReactElement } from 'react';
+import { AccessibilityInfo, Platform, View } from 'react-native';
 import { announce } from '../services/announce';
 import { useAllows } from '../store/selectors';
 import { themedStyles } from '../theme/context';
 import { centered, column, GUTTER, row, size, space } from '../theme/scale';
-import { keyframes, useEntrance } from './motion';
+import { useEntrance } from './motion';
+import { Moving } from './moving/Moving';
 import { Text } from './Text';
 import { hideToast, useToast, type Toast } from './toast';
 import { Touchable } from './Touchable';
@@ -12,6 +13,7 @@ import { Touchable } from './Touchable';
 const SHOWN_MS = { plain: 3500, withActions: 8000, withScreenReader: 30_000 };
 
 const SEEN_MS = 600;
+const RISE = { translateY: { 0: space.l, 1: 0 } };
 
 const timeToRead = async ({ actions }: Toast): Promise<number> => {
   if (!actions) return SHOWN_MS.plain;
@@ -21,7 +23,11 @@ const timeToRead = async ({ actions }: Toast): Promise<number> => {
   return listening ? SHOWN_MS.withScreenReader : SHOWN_MS.withActions;
 };
 
-const ToastView = ({ toast }: { toast: Toast }): ReactElement => {
+const ToastView = memo(function ToastView({
+  toast,
+}: {
+  toast: Toast;
+}): ReactElement {
   const styles = useStyles();
   const entrance = useEntrance();
   const jokesAllowed = useAllows('jokes');
@@ -40,16 +46,7 @@ const ToastView = ({ toast }: { toast: Toast }): ReactElement => {
   }, [toast]);
 
   return (
-    <Animated.View
-      style={[
-        styles.toast,
-        {
-          transform: [
-            { translateY: keyframes(entrance, { 0: space.l, 1: 0 }) },
-          ],
-        },
-      ]}
-    >
+    <Moving value={entrance} frames={RISE} style={styles.toast}>
       <View style={styles.words}>
         <Text variant="label" tone="ground">
           {toast.message}
@@ -79,9 +76,9 @@ const ToastView = ({ toast }: { toast: Toast }): ReactElement => {
           </Text>
         </Touchable>
       ))}
-    </Animated.View>
+    </Moving>
   );
-};
+});
 
 export const ToastHost = ({
   bottomInset,
@@ -89,7 +86,10 @@ export const ToastHost = ({
   bottomInset: number;
 }): ReactElement => {
   const styles = useStyles();
-  const toast = useToast();
+  const latest = useToast();
+  // It arrives just after what it reports, but leaves at once.
+  const deferred = useDeferredValue(latest);
+  const toast = latest && deferred;
   return (
     <View
       aria-live="polite"

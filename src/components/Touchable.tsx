@@ -1,60 +1,43 @@
-import { useRef, type ReactElement, type ReactNode } from 'react';
-import {
-  Animated,
-  Pressable,
-  StyleSheet,
-  type PressableProps,
-  type StyleProp,
-  type View,
-  type ViewStyle,
-} from 'react-native';
+import { useRef, type ReactElement } from 'react';
+import { StyleSheet, type View } from 'react-native';
 import { rememberOpener } from './layers/layers';
-import { mayMove, spring, useAnimatedValue } from './motion';
-
-const AnimatedPressable = Animated.createAnimatedComponent(Pressable);
+import type { SpringyProps } from './moving/pressProps';
+import { Springy } from './moving/Springy';
 
 export interface TouchableProps extends Omit<
-  PressableProps,
-  'style' | 'children' | 'onPress'
+  Partial<SpringyProps>,
+  'onPress' | 'onLongPress' | 'ref'
 > {
   onPress: () => void;
-  /** How far it shrinks under the finger. Wide parts shrink less. */
-  pressedScale?: number;
-  style?: StyleProp<ViewStyle>;
-  children?: ReactNode;
+  onLongPress?: () => void;
 }
-
-const PRESSED_OPACITY = 0.7;
 
 /** Everything that can be tapped. It is a button unless given another role. */
 export const Touchable = ({
   onPress,
   onLongPress,
   pressedScale = 0.97,
-  disabled,
   style,
   ...props
 }: TouchableProps): ReactElement => {
   const view = useRef<View>(null);
   const held = useRef(false);
-  const scale = useAnimatedValue(1);
-  const opacity = useAnimatedValue(1);
 
   return (
-    <AnimatedPressable
+    <Springy
       ref={view}
       role="button"
-      disabled={disabled}
+      pressedScale={pressedScale}
       onPress={() => {
         rememberOpener(view);
         onPress();
       }}
       onLongPress={
         onLongPress &&
-        ((event) => {
+        (() => {
           held.current = true;
           rememberOpener(view);
-          onLongPress(event);
+          onLongPress();
         })
       }
       onTouchEnd={(event) => {
@@ -62,20 +45,7 @@ export const Touchable = ({
         if (held.current) event.preventDefault();
         held.current = false;
       }}
-      onPressIn={() =>
-        mayMove()
-          ? spring(scale, pressedScale)
-          : opacity.setValue(PRESSED_OPACITY)
-      }
-      onPressOut={() => {
-        opacity.setValue(1);
-        spring(scale, 1);
-      }}
-      style={[
-        style,
-        { opacity, transform: [{ scale }] },
-        disabled === true && styles.disabled,
-      ]}
+      style={[style, props.disabled === true && styles.disabled]}
       {...props}
     />
   );

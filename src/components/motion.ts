@@ -77,16 +77,3 @@ export const useEntrance = (timing: Timing = {}): Animated.Value => {
   }, [entrance]);
   return entrance.progress;
 };
-
-/** Maps an animated value through points: `{ 0: 1, 0.5: 0 }`. */
-export const keyframes = <Value extends number | string>(
-  value: Animated.Value,
-  frames: Record<number, Value>
-): Animated.AnimatedInterpolation<Value> => {
-  const inputRange = Object.keys(frames)
-    .map(Number)
-    .sort((a, b) => a - b);
-  const outputRange = inputRange.map((input) => frames[input]) as
-    number[] | string[];
-  return value.interpolate({ inputRange, outputRange, extrapolate: 'clamp' });
-};

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { LivesStage } from '../components/people/LivesStage';
-import { PersonActions } from '../components/people/PersonActions';
+
 import { PersonHeader } from '../components/people/PersonHeader';
 import { Screen } from '../components/Screen';
 import { Stage } from '../components/Stage';
@@ -30,10 +30,7 @@ export const PersonDetailScreen = ({
           />
           <LivesStage person={person} />
         </Stage>
-        <Timeline
-          person={person}
-          header={<PersonActions personId={id} status={status} />}
-        />
+        <Timeline person={person} />
       </GestureHandlerRootView>
     </Screen>
   );

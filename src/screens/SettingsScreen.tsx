@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react';
 import { ScrollView } from 'react-native';
+import { AfterFirstPaint } from '../components/AfterFirstPaint';
 import { BackupSection } from '../components/settings/BackupSection';
 import { LoggingSection } from '../components/settings/LoggingSection';
 import { LookPickers } from '../components/settings/LookPickers';
@@ -14,11 +15,13 @@ export const SettingsScreen = (): ReactElement => (
     <ScrollView contentContainerStyle={tabContent}>
       <TabTitle>Settings</TabTitle>
       <LookPickers onChange={saveSetting} />
-      <LoggingSection />
-      <SafetySection />
-      <PaidTierSection />
-      <OutsideSection />
-      <BackupSection />
+      <AfterFirstPaint>
+        <LoggingSection />
+        <SafetySection />
+        <PaidTierSection />
+        <OutsideSection />
+        <BackupSection />
+      </AfterFirstPaint>
     </ScrollView>
   </TabScreen>
 );

@@ -1,10 +1,6 @@
+import type { Ref } from 'react';
 import type { View } from 'react-native';
 
-/** A ref for a view that takes swipes. Only a browser needs it. */
-export const claimSwipes: Record<
-  'vertical' | 'horizontal',
-  ((view: View | null) => void) | undefined
-> = {
-  vertical: undefined,
-  horizontal: undefined,
-};
+// Refs for views that take swipes. Only a browser needs them.
+export const claimVerticalSwipes: Ref<View> = null;
+export const claimSidewaysSwipes: Ref<View> = null;

@@ -20,4 +20,5 @@ const claim = (vertical: boolean) => (view: View | null) => {
   });
 };
 
-export const claimSwipes = { vertical: claim(true), horizontal: claim(false) };
+export const claimVerticalSwipes = claim(true);
+export const claimSidewaysSwipes = claim(false);

@@ -3,7 +3,7 @@ import type { Timeline } from '../rules/timeline';
 import { useStore } from './state';
 import { loadTimelinePage, releaseTimeline } from './timelines';
 
-interface PagedTimeline {
+export interface PagedTimeline {
   timeline: Timeline | undefined;
   failed: boolean;
   loadMore: () => void;

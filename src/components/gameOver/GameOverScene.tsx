@@ -1,7 +1,7 @@
-import { useEffect, useMemo, useState, type ReactElement } from 'react';
-import { Animated, StyleSheet, useWindowDimensions, View } from 'react-native';
+import { useEffect, useState, type ReactElement } from 'react';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { daysTogether } from '../../rules/dates';
-import type { Person } from '../../rules/types';
+import type { Person, ThemeName } from '../../rules/types';
 import { readToll } from '../../store/archive';
 import { useAllows, useToday } from '../../store/selectors';
 import { useHistoryQuery } from '../../store/useHistoryQuery';
@@ -12,7 +12,9 @@ import { Card } from '../Card';
 import { Figures, tollFigures } from '../Figures';
 import { Joke } from '../Joke';
 import { LivesRow } from '../lives/LivesRow';
-import { keyframes, mayMove, useEntrance } from '../motion';
+import { mayMove, useEntrance } from '../motion';
+import type { Frames } from '../moving/frames';
+import { Moving } from '../moving/Moving';
 import { Text } from '../Text';
 
 const REVEAL_MS = 4 * duration.slow;
@@ -28,60 +30,43 @@ const useLastLife = (): number => {
   return lives;
 };
 
-const useReveal = (
-  pixelated: boolean
-): Record<'title' | 'words' | 'toll', object> => {
-  const progress = useEntrance({ ms: REVEAL_MS, linear: true });
-  return useMemo(() => {
-    const riseAt = (start: number): object => ({
-      opacity: keyframes(progress, { [start]: 0, [start + 0.25]: 1 }),
-      transform: [
-        {
-          translateY: keyframes(progress, {
-            [start]: space.l,
-            [start + 0.12]: space.xs,
-            [start + 0.25]: 0,
-          }),
-        },
-      ],
-    });
-    // The arcade title drops, bounces and blinks; its words just switch on.
-    const drop = {
-      opacity: keyframes(progress, {
-        0: 0,
-        0.1: 1,
-        0.6: 1,
-        0.62: 0.2,
-        0.7: 0.2,
-        0.72: 1,
-        0.8: 1,
-        0.82: 0.2,
-        0.9: 0.2,
-        0.92: 1,
-      }),
-      transform: [
-        {
-          translateY: keyframes(progress, {
-            0: -160,
-            0.3: 0,
-            0.4: -20,
-            0.5: 0,
-          }),
-        },
-      ],
-    };
-    const switchOnAt = (start: number): object => ({
-      opacity: keyframes(progress, { [start]: 0, [start + 0.01]: 1 }),
-    });
-    return pixelated
-      ? { title: drop, words: switchOnAt(0.5), toll: switchOnAt(0.65) }
-      : { title: riseAt(0.15), words: riseAt(0.4), toll: riseAt(0.6) };
-  }, [progress, pixelated]);
+const riseAt = (start: number): Frames => ({
+  opacity: { [start]: 0, [start + 0.25]: 1 },
+  translateY: { [start]: space.l, [start + 0.12]: space.xs, [start + 0.25]: 0 },
+});
+
+const switchOnAt = (start: number): Frames => ({
+  opacity: { [start]: 0, [start + 0.01]: 1 },
+});
+
+const DROP_AND_BLINK: Frames = {
+  opacity: {
+    0: 0,
+    0.1: 1,
+    0.6: 1,
+    0.62: 0.2,
+    0.7: 0.2,
+    0.72: 1,
+    0.8: 1,
+    0.82: 0.2,
+    0.9: 0.2,
+    0.92: 1,
+  },
+  translateY: { 0: -160, 0.3: 0, 0.4: -20, 0.5: 0 },
+};
+
+const REVEALS: Record<ThemeName, Record<'title' | 'words' | 'toll', Frames>> = {
+  onyx: { title: riseAt(0.15), words: riseAt(0.4), toll: riseAt(0.6) },
+  arcade: {
+    title: DROP_AND_BLINK,
+    words: switchOnAt(0.5),
+    toll: switchOnAt(0.65),
+  },
 };
 
 /** Emblem, words, figures: staged, or in safety mode plain and still. */
 export const GameOverScene = ({ person }: { person: Person }): ReactElement => {
-  const { pixelated } = useTheme();
+  const { name, pixelated } = useTheme();
   const staged = useAllows('graves');
   const width = useContentWidth();
   const height = Math.round(
@@ -90,7 +75,8 @@ export const GameOverScene = ({ person }: { person: Person }): ReactElement => {
   const days = daysTogether(person.startDate, useToday());
   const toll = useHistoryQuery(readToll, person.id).value;
   const drawnLives = useLastLife();
-  const reveal = useReveal(pixelated);
+  const progress = useEntrance({ ms: REVEAL_MS, linear: true });
+  const reveal = REVEALS[name];
   const loud = staged && pixelated;
   const topCause = toll?.topCause ?? null;
 
@@ -104,7 +90,7 @@ export const GameOverScene = ({ person }: { person: Person }): ReactElement => {
         width={width}
         height={height}
       />
-      <Animated.View style={reveal.title}>
+      <Moving value={progress} frames={reveal.title}>
         <Text
           role="heading"
           aria-level={1}
@@ -115,16 +101,16 @@ export const GameOverScene = ({ person }: { person: Person }): ReactElement => {
         >
           {staged ? 'Game over' : 'No lives left'}
         </Text>
-      </Animated.View>
-      <Animated.View style={[styles.words, reveal.words]}>
+      </Moving>
+      <Moving value={progress} frames={reveal.words} style={styles.words}>
         <Text variant="strong" center>
           {staged
             ? `${person.name} is out of lives.`
             : 'Take your time. Nothing has to be decided now.'}
         </Text>
         <Joke occasion="gameOver" about={person} />
-      </Animated.View>
-      <Animated.View style={reveal.toll}>
+      </Moving>
+      <Moving value={progress} frames={reveal.toll}>
         <Card>
           <Figures
             variant="heading"
@@ -136,7 +122,7 @@ export const GameOverScene = ({ person }: { person: Person }): ReactElement => {
             ]}
           />
         </Card>
-      </Animated.View>
+      </Moving>
     </View>
   );
 };

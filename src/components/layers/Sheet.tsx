@@ -1,6 +1,5 @@
 import { useMemo, useRef, type ReactElement, type ReactNode } from 'react';
 import {
-  Animated,
   Keyboard,
   KeyboardAvoidingView,
   Pressable,
@@ -15,10 +14,11 @@ import {
   GestureHandlerRootView,
 } from 'react-native-gesture-handler';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { claimSwipes } from '../../services/claimSwipes';
+import { claimVerticalSwipes } from '../../services/claimSwipes';
 import { themedStyles } from '../../theme/context';
 import { column, GUTTER, row, size, space } from '../../theme/scale';
-import { keyframes, spring, useAnimatedValue } from '../motion';
+import { animate } from '../motion';
+import { Moving } from '../moving/Moving';
 import { RoundButton } from '../RoundButton';
 import { SupportButton } from '../safety/SupportBanner';
 import { DialogTitle } from './DialogTitle';
@@ -26,6 +26,7 @@ import { useLayer } from './LayerHost';
 import { useDialog } from './useDialog';
 
 const DISMISS_DRAG = 80;
+const FADE = { opacity: { 0: 0, 1: 1 } };
 
 export interface SheetProps {
   title: string;
@@ -49,25 +50,21 @@ export const Sheet = ({
   const dismiss = onCloseAttempt ?? close;
   const titleRef = useDialog(dismiss);
   const scroller = useRef<ScrollView>(null);
-  const drag = useAnimatedValue(0);
 
+  const slide = useMemo(() => ({ translateY: { 0: height, 1: 0 } }), [height]);
   const pullDown = useMemo(
     () =>
       Gesture.Pan()
         .runOnJS(true)
         .activeOffsetY(space.m)
         .onUpdate(({ translationY }) =>
-          drag.setValue(Math.max(0, translationY))
+          presence.setValue(1 - translationY / height)
         )
         .onEnd(({ translationY }) => {
-          spring(drag, 0);
+          animate(presence, 1);
           if (translationY > DISMISS_DRAG) dismiss();
         }),
-    [drag, dismiss]
-  );
-  const translateY = useMemo(
-    () => Animated.add(drag, keyframes(presence, { 0: height, 1: 0 })),
-    [drag, presence, height]
+    [presence, height, dismiss]
   );
 
   const showEnd = (): void => {
@@ -76,7 +73,7 @@ export const Sheet = ({
 
   return (
     <GestureHandlerRootView>
-      <Animated.View style={[styles.scrim, { opacity: presence }]} />
+      <Moving value={presence} frames={FADE} style={styles.scrim} />
       <KeyboardAvoidingView behavior="padding" style={styles.room}>
         <Pressable
           aria-hidden
@@ -85,15 +82,17 @@ export const Sheet = ({
           onPress={onCloseAttempt ? () => Keyboard.dismiss() : close}
           style={[styles.backdrop, { minHeight: insets.top }]}
         />
-        <Animated.View
+        <Moving
+          value={presence}
+          frames={slide}
           role="dialog"
           aria-modal
           aria-label={title}
           onAccessibilityEscape={dismiss}
-          style={[styles.panel, { transform: [{ translateY }] }]}
+          style={styles.panel}
         >
           <GestureDetector gesture={pullDown}>
-            <View ref={claimSwipes.vertical} collapsable={false}>
+            <View ref={claimVerticalSwipes} collapsable={false}>
               <View style={styles.handle} />
               <View style={styles.header}>
                 <DialogTitle ref={titleRef} variant="heading">
@@ -116,7 +115,7 @@ export const Sheet = ({
           >
             {children}
           </ScrollView>
-        </Animated.View>
+        </Moving>
       </KeyboardAvoidingView>
     </GestureHandlerRootView>
   );

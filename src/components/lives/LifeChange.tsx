@@ -1,15 +1,15 @@
 import { useEffect, useEffectEvent, useMemo, type ReactElement } from 'react';
-import { Animated, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import type { LifeState } from '../../rules/lives';
 import { useTheme } from '../../theme/context';
 import { duration, space } from '../../theme/scale';
-import { animate, keyframes, useAnimatedValue } from '../motion';
+import { animate, useAnimatedValue } from '../motion';
+import { Moving } from '../moving/Moving';
 import { LifeArt, type LifeArtProps } from './LifeArt';
 import { LIFE_STYLE_FACTS } from './lifeStyles';
 import { LOSS_EFFECTS } from './lossEffects';
 
 const RANK: Record<LifeState, number> = { spent: 0, half: 1, full: 2 };
-const SPARK_SPREAD = [-0.45, 0.1, 0.4];
 
 interface LifeChangeProps extends LifeArtProps {
   from: LifeState;
@@ -29,8 +29,8 @@ export const LifeChange = ({
   const [greater, lesser] = isLoss ? [from, state] : [state, from];
   const progress = useAnimatedValue(isLoss ? 0 : 1);
   const effect = useMemo(
-    () => LOSS_EFFECTS[lifeStyle](progress, { width, height }, lesser),
-    [lifeStyle, progress, width, height, lesser]
+    () => LOSS_EFFECTS[lifeStyle]({ width, height }, lesser),
+    [lifeStyle, width, height, lesser]
   );
 
   const end = useEffectEvent(onEnd);
@@ -45,49 +45,41 @@ export const LifeChange = ({
 
   return (
     <View testID="life-change" style={{ width, height }}>
-      <Animated.View style={effect.remains}>
+      <Moving value={progress} frames={effect.remains}>
         <LifeArt {...art} state={lesser} />
-      </Animated.View>
+      </Moving>
       {effect.pieces.map(({ side, window, picture }) => {
         const left = side === 'right' ? width / 2 : 0;
         return (
-          <Animated.View
+          <Moving
             key={side}
+            value={progress}
+            frames={window}
             style={[
               styles.window,
               { left, width: side === 'whole' ? width : width / 2, height },
-              window,
             ]}
           >
-            <Animated.View style={[{ width, marginLeft: -left }, picture]}>
+            <Moving
+              value={progress}
+              frames={picture}
+              style={{ width, marginLeft: -left }}
+            >
               <LifeArt {...art} state={greater} />
-            </Animated.View>
-          </Animated.View>
+            </Moving>
+          </Moving>
         );
       })}
-      {SPARK_SPREAD.map((spread) => (
-        <Animated.View
-          key={spread}
+      {effect.sparks.map((frames, index) => (
+        <Moving
+          key={index}
+          value={progress}
+          frames={frames}
           style={[
             styles.spark,
             {
               borderRadius: radius.pill,
               backgroundColor: LIFE_STYLE_FACTS[lifeStyle].light,
-              opacity: keyframes(progress, { 0.1: 0, 0.3: 1, 1: 0 }),
-              transform: [
-                {
-                  translateX: keyframes(progress, {
-                    0.1: 0,
-                    1: spread * width,
-                  }),
-                },
-                {
-                  translateY: keyframes(progress, {
-                    0.1: 0,
-                    1: effect.sparkFall * height * (1 - Math.abs(spread)),
-                  }),
-                },
-              ],
             },
           ]}
         />

@@ -1,17 +1,20 @@
-import { useMemo, type ReactElement } from 'react';
-import { Animated, StyleSheet, useWindowDimensions, View } from 'react-native';
+import type { ReactElement } from 'react';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { GestureDetector } from 'react-native-gesture-handler';
 import type { Person } from '../../rules/types';
-import { claimSwipes } from '../../services/claimSwipes';
+import { claimVerticalSwipes } from '../../services/claimSwipes';
 import { useContentWidth, useLargeText } from '../../theme/layout';
 import { space } from '../../theme/scale';
 import { LivesCount } from '../lives/LivesCount';
 import { LivesRow } from '../lives/LivesRow';
+import { FOLLOW } from '../moving/frames';
+import { Moving } from '../moving/Moving';
 import { SwipeHint } from './SwipeHint';
 import { useStageSwipe } from './useStageSwipe';
 
 const LIVES_SHARE_OF_WINDOW = { plain: 0.18, largeText: 0.13 };
 const MAX_LIVES_HEIGHT = 200;
+const FOLLOW_FINGER = { translateY: FOLLOW };
 
 /** The fixed part of Person Detail, and the only part that takes swipes. */
 export const LivesStage = ({ person }: { person: Person }): ReactElement => {
@@ -29,16 +32,12 @@ export const LivesStage = ({ person }: { person: Person }): ReactElement => {
     enabled,
     full,
   });
-  const following = useMemo(
-    () => ({ transform: [{ translateY: offset }] }),
-    [offset]
-  );
 
   return (
     <GestureDetector gesture={gesture}>
-      <View ref={claimSwipes.vertical} testID="lives-stage" collapsable={false}>
+      <View ref={claimVerticalSwipes} testID="lives-stage" collapsable={false}>
         <View style={styles.scenery}>
-          <Animated.View style={following}>
+          <Moving value={offset} frames={FOLLOW_FINGER}>
             <LivesRow
               name={name}
               lives={lives}
@@ -46,7 +45,7 @@ export const LivesStage = ({ person }: { person: Person }): ReactElement => {
               width={width}
               height={height}
             />
-          </Animated.View>
+          </Moving>
           <LivesCount lives={lives} maxLives={maxLives} variant="hero" />
           {enabled && <SwipeHint armed={armed} full={full} />}
         </View>

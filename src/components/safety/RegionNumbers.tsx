@@ -9,6 +9,7 @@ import {
   type RegionHelp,
 } from '../../rules/helplines';
 import { space } from '../../theme/scale';
+import { AfterFirstPaint } from '../AfterFirstPaint';
 import { Card } from '../Card';
 import { Group } from '../Group';
 import { Text } from '../Text';
@@ -59,6 +60,7 @@ export const RegionNumbers = ({
   afterEmergency,
 }: RegionNumbersProps): ReactElement => {
   const [emergency, alternate] = help.emergency;
+  const [first, ...others] = help.helplines;
   return (
     <>
       {emergency === undefined ? (
@@ -88,20 +90,23 @@ export const RegionNumbers = ({
         </Group>
       )}
       {afterEmergency}
-      {help.helplines.map((helpline) => (
-        <HelplineCard
-          key={helpline.name + helpline.number}
-          helpline={helpline}
-        />
-      ))}
-      <Group footnote="Calls and texts show in your phone’s history, and websites in your browser’s.">
-        <ContactRow
-          icon="globe"
-          title={HELPLINE_DIRECTORY}
-          caption="A directory of helplines. Needs internet."
-          link={`https://${HELPLINE_DIRECTORY}`}
-        />
-      </Group>
+      {first && <HelplineCard helpline={first} />}
+      <AfterFirstPaint>
+        {others.map((helpline) => (
+          <HelplineCard
+            key={helpline.name + helpline.number}
+            helpline={helpline}
+          />
+        ))}
+        <Group footnote="Calls and texts show in your phone’s history, and websites in your browser’s.">
+          <ContactRow
+            icon="globe"
+            title={HELPLINE_DIRECTORY}
+            caption="A directory of helplines. Needs internet."
+            link={`https://${HELPLINE_DIRECTORY}`}
+          />
+        </Group>
+      </AfterFirstPaint>
     </>
   );
 };

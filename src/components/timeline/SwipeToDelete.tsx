@@ -1,13 +1,17 @@
 import { useMemo, useState, type ReactElement, type ReactNode } from 'react';
-import { Animated, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
-import { claimSwipes } from '../../services/claimSwipes';
+import { claimSidewaysSwipes } from '../../services/claimSwipes';
 import { feel } from '../../services/haptics';
 import { themedStyles } from '../../theme/context';
 import { size, space } from '../../theme/scale';
 import { Icon } from '../icons/Icon';
 import { animate, useAnimatedValue } from '../motion';
+import { FOLLOW } from '../moving/frames';
+import { Moving } from '../moving/Moving';
 import { committedSwipe } from '../people/swipe';
+
+const SLIDE = { translateX: FOLLOW };
 
 interface SwipeToDeleteProps {
   enabled: boolean;
@@ -58,12 +62,14 @@ export const SwipeToDelete = ({
         </View>
       )}
       <GestureDetector gesture={gesture} touchAction="pan-y">
-        <Animated.View
-          ref={claimSwipes.horizontal}
-          style={{ transform: [{ translateX: offset }] }}
+        <Moving
+          ref={claimSidewaysSwipes}
+          collapsable={false}
+          value={offset}
+          frames={SLIDE}
         >
           {children}
-        </Animated.View>
+        </Moving>
       </GestureDetector>
     </>
   );

@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { memo, useDeferredValue, type ReactElement } from 'react';
 import { FlatList, StyleSheet, type ListRenderItemInfo } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { dayOf } from '../../rules/dates';
@@ -6,22 +6,25 @@ import { deleteRefusal } from '../../rules/refusals';
 import type { Person, StoredEvent } from '../../rules/types';
 import { formatDate, nearDayName } from '../../rules/wording';
 import { useToday } from '../../store/selectors';
-import { useTimeline } from '../../store/useTimeline';
+import { useTimeline, type PagedTimeline } from '../../store/useTimeline';
 import { column, GUTTER, size, space } from '../../theme/scale';
+import { PersonActions } from '../people/PersonActions';
 import { ReadFailure } from '../ReadFailure';
 import { Text } from '../Text';
 import { TimelineRow } from './TimelineRow';
 
 const keyOf = ({ id }: StoredEvent): string => id;
 
-export const Timeline = ({
-  person,
-  header,
-}: {
+interface TimelineListProps extends PagedTimeline {
   person: Person;
-  header: ReactElement;
-}): ReactElement => {
-  const { timeline, failed, loadMore } = useTimeline(person.id);
+}
+
+const TimelineList = memo(function TimelineList({
+  person,
+  timeline,
+  failed,
+  loadMore,
+}: TimelineListProps): ReactElement {
   const today = useToday();
   const { bottom } = useSafeAreaInsets();
   const events = timeline?.events ?? [];
@@ -53,15 +56,17 @@ export const Timeline = ({
       data={events}
       keyExtractor={keyOf}
       renderItem={renderRow}
-      initialNumToRender={4}
-      maxToRenderPerBatch={4}
+      initialNumToRender={5}
+      maxToRenderPerBatch={2}
       windowSize={5}
       onEndReached={timeline?.hasOlder && !failed ? loadMore : undefined}
       contentContainerStyle={[
         styles.content,
         { paddingBottom: bottom + size.action + space.xxl },
       ]}
-      ListHeaderComponent={header}
+      ListHeaderComponent={
+        <PersonActions personId={person.id} status={person.status} />
+      }
       ListFooterComponent={failed ? <ReadFailure onRetry={loadMore} /> : null}
       ListEmptyComponent={
         timeline && (
@@ -70,6 +75,18 @@ export const Timeline = ({
           </Text>
         )
       }
+    />
+  );
+});
+
+/** The buttons and the history. They are redrawn just after the lives. */
+export const Timeline = ({ person }: { person: Person }): ReactElement => {
+  const { timeline, ...paging } = useTimeline(person.id);
+  return (
+    <TimelineList
+      person={useDeferredValue(person)}
+      timeline={useDeferredValue(timeline)}
+      {...paging}
     />
   );
 };

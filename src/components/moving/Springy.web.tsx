@@ -1,0 +1,40 @@
+import type { ReactElement } from 'react';
+import { Pressable, StyleSheet, type ViewStyle } from 'react-native';
+import { useTheme } from '../../theme/context';
+import { duration } from '../../theme/scale';
+import { mayMove } from '../motion';
+import { PRESSED_OPACITY, type SpringyProps } from './pressProps';
+
+/** The browser runs the spring itself, as the native driver does on a phone. */
+export const Springy = ({
+  pressedScale,
+  style,
+  ...props
+}: SpringyProps): ReactElement => {
+  const { pixelated } = useTheme();
+  const pressedStyle = (): ViewStyle =>
+    mayMove() ? { transform: `scale(${pressedScale})` } : styles.dimmed;
+  return (
+    <Pressable
+      style={({ pressed }) => [
+        pixelated ? styles.stepped : styles.spring,
+        style,
+        pressed && pressedStyle(),
+      ]}
+      {...props}
+    />
+  );
+};
+
+const transition = (transitionTimingFunction: string): ViewStyle =>
+  ({
+    transitionProperty: 'transform',
+    transitionDuration: `${duration.quick}ms`,
+    transitionTimingFunction,
+  });
+
+const styles = StyleSheet.create({
+  spring: transition('cubic-bezier(0.3, 1.5, 0.6, 1)'),
+  stepped: transition('steps(2, start)'),
+  dimmed: { opacity: PRESSED_OPACITY },
+});
