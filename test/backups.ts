@@ -57,3 +57,6 @@ export const longBackup = (length: number): Backup => {
     })
   );
 };
+
+export const bytesOf = (content: unknown): Buffer =>
+  Buffer.from(typeof content === 'string' ? content : JSON.stringify(content));

@@ -1,5 +1,6 @@
 import { readFile } from 'node:fs/promises';
 import { expect } from '@playwright/test';
+import { bytesOf } from '../../test/backups';
 import type { App } from './app';
 
 export { backupWith, longBackup, sampleBackup } from '../../test/backups';
@@ -18,9 +19,7 @@ export const chooseFile = async (
   ).setFiles({
     name,
     mimeType: 'application/octet-stream',
-    buffer: Buffer.isBuffer(content)
-      ? content
-      : Buffer.from(JSON.stringify(content)),
+    buffer: Buffer.isBuffer(content) ? content : bytesOf(content),
   });
 };
 

@@ -156,7 +156,7 @@ const tombstone = v.pipe(
 
 export const backupSchema: Schema<Backup> = v.object({
   format: v.literal(BACKUP_FORMAT),
-  version: v.literal(BACKUP_VERSION, `${BACKUP_VERSION}`),
+  version: v.literal(BACKUP_VERSION, `the number ${BACKUP_VERSION}`),
   exportedAt: timestamp,
   settings,
   people: list(person),

@@ -16,8 +16,6 @@ export type GoodPart = Pick<LifeEvent, 'id' | 'note' | 'at'>;
 export interface Tally {
   fights: number;
   goodDays: number;
-  /** The good days that have a note. */
-  goodParts: number;
 }
 
 export const hasEnoughMoments = ({ fights, goodDays }: Tally): boolean =>

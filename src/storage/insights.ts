@@ -1,15 +1,11 @@
 import type { GoodPart, Tally, WeekdayLoss } from '../rules/insights';
 import type { Sql } from './connection';
 
-const GOOD_PARTS = `FROM events INDEXED BY goodParts
-  WHERE personId = ?1 AND kind = 'goodDay' AND note <> ''`;
-
 export const readTally = (sql: Sql, personId: string): Promise<Tally> =>
   sql.json(
     `SELECT json_object(
        'fights', (SELECT count(*) FROM events WHERE personId = ?1 AND kind = 'fight'),
-       'goodDays', (SELECT count(*) FROM events WHERE personId = ?1 AND kind = 'goodDay'),
-       'goodParts', (SELECT count(*) ${GOOD_PARTS}))`,
+       'goodDays', (SELECT count(*) FROM events WHERE personId = ?1 AND kind = 'goodDay'))`,
     personId
   );
 
@@ -32,7 +28,9 @@ export const readGoodParts = (
   limit: number
 ): Promise<GoodPart[]> =>
   sql.all(
-    `SELECT id, note, at ${GOOD_PARTS} ORDER BY instant DESC, sequence DESC LIMIT ?2`,
+    `SELECT id, note, at FROM events INDEXED BY goodParts
+     WHERE personId = ? AND kind = 'goodDay' AND note <> ''
+     ORDER BY instant DESC, sequence DESC LIMIT ?`,
     personId,
     limit
   );

@@ -65,10 +65,21 @@ const MIGRATIONS = [
 
   -- Outlives its person, until the original is back in the address book.
   CREATE TABLE nicknames (contactId TEXT PRIMARY KEY, json TEXT NOT NULL) STRICT;
+
+  -- Has its one row from when the user's words are deleted until the next scrub.
+  CREATE TABLE scrubDue (id INTEGER PRIMARY KEY CHECK (id = 1)) STRICT;
+  CREATE TRIGGER scrubAfterPerson AFTER DELETE ON people
+    BEGIN INSERT OR IGNORE INTO scrubDue VALUES (1); END;
+  CREATE TRIGGER scrubAfterEvent AFTER DELETE ON events
+    WHEN old.note <> '' OR old.causeTag IS NOT NULL
+    BEGIN INSERT OR IGNORE INTO scrubDue VALUES (1); END;
   `,
 ];
 
 export const DATABASE_VERSION = MIGRATIONS.length;
+
+/** Four times the default: adding up a long history costs by the page read. */
+const PAGE_BYTES = 16_384;
 
 export class NewerDatabaseError extends Error {}
 
@@ -76,6 +87,7 @@ export const migrate = async (sql: Sql): Promise<void> => {
   const version = await sql.json<number>('PRAGMA user_version');
   if (version > DATABASE_VERSION) throw new NewerDatabaseError();
   if (version === DATABASE_VERSION) return;
+  if (version === 0) await sql.exec(`PRAGMA page_size = ${PAGE_BYTES}`);
   await inTransaction(sql, async () => {
     for (const migration of MIGRATIONS.slice(version))
       await sql.exec(migration);

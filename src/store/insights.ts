@@ -39,6 +39,7 @@ export interface Insights {
   causes: CauseLoss[];
   weekdays: WeekdayLoss[];
   goodParts: GoodPart[];
+  hasEarlierParts: boolean;
 }
 
 /** Null while there are too few moments. SQLite adds up; only totals cross over. */
@@ -55,6 +56,7 @@ export const readInsights = (
 
     const endDate = selectTombstone(state, personId)?.endDate;
     const whole = wholePeriod(history, endDate, new Date());
+    const goodParts = await readGoodParts(sql, personId, goodPartsShown + 1);
     return {
       person,
       tally,
@@ -62,6 +64,7 @@ export const readInsights = (
       ranges: rangesWithin(whole),
       causes: (await readLossByCause(sql, personId)).sort(byLoss),
       weekdays: await readLossByWeekday(sql, personId),
-      goodParts: await readGoodParts(sql, personId, goodPartsShown),
+      goodParts: goodParts.slice(0, goodPartsShown),
+      hasEarlierParts: goodParts.length > goodPartsShown,
     };
   });

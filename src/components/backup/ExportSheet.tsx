@@ -49,9 +49,6 @@ export const ExportSheet = (): ReactElement => {
       </SheetText>
       <Problem message={problem} />
       <Progress label="Exporting" share={share} />
-      {offered && !busy && (
-        <Button label="Yes, it’s saved" onPress={() => finish(offered)} />
-      )}
       <Button
         label={offered ? 'Export again' : 'Export'}
         look={offered ? 'plain' : 'main'}
@@ -59,7 +56,9 @@ export const ExportSheet = (): ReactElement => {
         busy={busy}
         onPress={start}
       />
-      <Button label="Cancel" look="outline" disabled={busy} onPress={close} />
+      {offered && !busy && (
+        <Button label="Yes, it’s saved" onPress={() => finish(offered)} />
+      )}
     </Sheet>
   );
 };

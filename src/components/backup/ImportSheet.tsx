@@ -63,6 +63,13 @@ export const ImportSheet = ({
       )}
       <Problem message={problem} />
       <Progress label="Importing" share={share} />
+      <Button
+        label="Replace my data"
+        look="danger"
+        busy={busy}
+        onPress={replace}
+      />
+      {/* Last, so that a double tap on the export sheet never lands on Replace. */}
       {onPhone.people + onPhone.archived > 0 && (
         <Button
           label="Export my data first"
@@ -71,12 +78,6 @@ export const ImportSheet = ({
           onPress={() => openLayer(<ExportSheet />)}
         />
       )}
-      <Button
-        label="Replace my data"
-        look="danger"
-        busy={busy}
-        onPress={replace}
-      />
     </Sheet>
   );
 };

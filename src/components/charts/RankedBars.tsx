@@ -76,6 +76,6 @@ const styles = StyleSheet.create({
   amount: { gap: space.xs },
   line: { ...row, gap: space.s },
   label: { width: '26%' },
-  rest: { flex: 1 },
+  rest: { flex: 1, minWidth: 0 },
   value: { minWidth: size.target, textAlign: 'right' },
 });

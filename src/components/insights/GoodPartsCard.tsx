@@ -16,7 +16,7 @@ interface GoodPartsProps {
 }
 
 export const GoodPartsCard = ({
-  insights: { tally, goodParts },
+  insights: { tally, goodParts, hasEarlierParts },
   onMore,
 }: GoodPartsProps): ReactElement => {
   const styles = useStyles();
@@ -42,7 +42,7 @@ export const GoodPartsCard = ({
           Add a note to a good day, and it is kept here.
         </InsightNote>
       )}
-      {goodParts.length < tally.goodParts && (
+      {hasEarlierParts && (
         <Button label="Show earlier" look="outline" onPress={onMore} />
       )}
     </InsightCard>

@@ -1,0 +1,51 @@
+import { readFileSync } from 'node:fs';
+import { sampleBackup } from '../../test/backups';
+import {
+  launch,
+  must,
+  personOf,
+  play,
+  shutDown,
+  sqlite,
+} from '../../test/store';
+import { readBackup } from '../store/exportBackup';
+import { loadRecords } from '../store/load';
+import { changeSettings } from '../store/settings';
+import { useStore } from '../store/state';
+import { DATABASE_VERSION } from './migrations';
+
+jest.mock('../services/backupFile', () => ({}));
+
+const version1 = () =>
+  new Uint8Array(readFileSync('test/fixtures/database-v1.db'));
+
+test('the frozen version 1 database opens with all that it held, and takes more', async () => {
+  await launch(version1());
+  expect(await must(readBackup())).toEqual({
+    ...sampleBackup(),
+    exportedAt: expect.any(String),
+  });
+  const sam = sampleBackup().people[0].id;
+  await play(sam, 'h');
+  expect(personOf(sam).lives).toBe(3);
+});
+
+test('a migrated database has the schema of a new one, so a released migration cannot change', async () => {
+  const schema = () =>
+    sqlite.rows('SELECT name, sql FROM sqlite_schema ORDER BY name');
+  await launch();
+  const fresh = schema();
+  await launch(version1());
+  expect(schema()).toEqual(fresh);
+});
+
+test('case 6: a database from a newer release is left untouched', async () => {
+  await launch(version1());
+  sqlite.rows(`PRAGMA user_version = ${DATABASE_VERSION + 1}`);
+  const newer = sqlite.takeFile();
+  await shutDown(newer);
+  await loadRecords();
+  expect(useStore.getState().phase).toBe('newerDatabase');
+  expect((await changeSettings({ onboarded: true })).ok).toBe(false);
+  expect(Buffer.compare(sqlite.takeFile(), newer)).toBe(0);
+});

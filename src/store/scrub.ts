@@ -1,0 +1,28 @@
+import { withDatabase } from '../storage/database';
+import { scrubIfDue } from '../storage/scrub';
+import { useStore } from './state';
+
+/** A scrub rewrites the whole file, so it waits for a pause in logging. */
+const PAUSE_MS = 5000;
+
+const scrub = (): void => {
+  const { phase, settings } = useStore.getState();
+  // After Erase there is no file, and a query would make one.
+  if (phase !== 'ready' || !settings.onboarded) return;
+  // If it fails, it stays due.
+  withDatabase(scrubIfDue).catch(() => undefined);
+};
+
+/** Clears the last traces of deleted words, also those of an earlier run. */
+export const followDeletions = (): void => {
+  let timer = setTimeout(scrub, PAUSE_MS);
+  useStore.subscribe((state, before) => {
+    if (
+      state.historyRevision === before.historyRevision &&
+      state.phase === before.phase
+    )
+      return;
+    clearTimeout(timer);
+    timer = setTimeout(scrub, PAUSE_MS);
+  });
+};
