@@ -1,5 +1,5 @@
 import { useRef, type ReactElement } from 'react';
-import { StyleSheet, type View } from 'react-native';
+import type { View } from 'react-native';
 import { rememberOpener } from './layers/layers';
 import type { SpringyProps } from './moving/pressProps';
 import { Springy } from './moving/Springy';
@@ -17,7 +17,6 @@ export const Touchable = ({
   onPress,
   onLongPress,
   pressedScale = 0.97,
-  style,
   ...props
 }: TouchableProps): ReactElement => {
   const view = useRef<View>(null);
@@ -45,10 +44,8 @@ export const Touchable = ({
         if (held.current) event.preventDefault();
         held.current = false;
       }}
-      style={[style, props.disabled === true && styles.disabled]}
+
       {...props}
     />
   );
 };
-
-const styles = StyleSheet.create({ disabled: { opacity: 0.45 } });

@@ -7,7 +7,7 @@ import {
   createNativeStackNavigator,
   type NativeStackNavigationOptions,
 } from '@react-navigation/native-stack';
-import { useMemo, type ReactElement } from 'react';
+import { useDeferredValue, useMemo, type ReactElement } from 'react';
 import { useMayMove } from '../components/motion';
 import { ArchiveScreen } from '../screens/ArchiveScreen';
 import { GameOverScreen } from '../screens/GameOverScreen';
@@ -21,6 +21,7 @@ import { WriteTombstoneScreen } from '../screens/WriteTombstoneScreen';
 import { useTheme } from '../theme/context';
 import { navigator, type StackRoutes, type TabRoutes } from './routes';
 import { TabBar } from './TabBar';
+import { warmUp } from './warmUp';
 
 const Tab = createBottomTabNavigator<TabRoutes>();
 const Stack = createNativeStackNavigator<StackRoutes>();
@@ -41,7 +42,7 @@ const Tabs = (): ReactElement => (
 
 export const Navigation = (): ReactElement => {
   const { colors, dark } = useTheme();
-  const moving = useMayMove();
+  const moving = useDeferredValue(useMayMove());
   const theme = useMemo(
     () => ({
       ...DefaultTheme,
@@ -61,6 +62,7 @@ export const Navigation = (): ReactElement => {
   return (
     <NavigationContainer
       ref={navigator}
+      onReady={warmUp}
       theme={theme}
       documentTitle={{ enabled: false }}
     >

@@ -1,8 +1,8 @@
 import { AccessibilityInfo, Platform } from 'react-native';
 
-/** iOS has no live regions, so what appears in one is spoken by this. */
+/** Speaks on a phone what a browser reads from a live region. */
 export const announce = (message: string): void => {
-  if (Platform.OS === 'ios')
+  if (Platform.OS !== 'web')
     AccessibilityInfo.announceForAccessibilityWithOptions(message, {
       queue: true,
     });

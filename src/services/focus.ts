@@ -1,8 +1,13 @@
 import { AccessibilityInfo, BackHandler, type View } from 'react-native';
 
-/** Moves the screen reader to a view. */
+const MOUNTED_MS = 250;
+
+/** Moves the screen reader to a view, once the native side has it. */
 export const moveFocus = (view: View): void =>
-  AccessibilityInfo.sendAccessibilityEvent(view, 'focus');
+  void setTimeout(
+    () => AccessibilityInfo.sendAccessibilityEvent(view, 'focus'),
+    MOUNTED_MS
+  );
 
 /** Android's back button. Returns the way to stop listening. */
 export const onBackRequest = (listener: () => void): (() => void) => {

@@ -1,10 +1,10 @@
 import type { Refusal } from '../rules/refusals';
 import { withSafetyMode } from '../rules/safety';
-import type { Timeline } from '../rules/timeline';
+
 import { inTransaction, type Sql } from '../storage/connection';
 import { withDatabase } from '../storage/database';
 import { writeSettings, type Records } from '../storage/records';
-import { useStore } from './state';
+import { useStore, type Timelines } from './state';
 
 export const SAVE_FAILED = "Couldn't save, try again";
 
@@ -14,7 +14,7 @@ export type Result<Value = void> =
 /** The state as a transaction has changed it so far. Shown only once committed. */
 export interface Draft extends Records {
   sql: Sql;
-  timelines: Record<string, Timeline>;
+  timelines: Timelines;
   historyChanged: boolean;
 }
 

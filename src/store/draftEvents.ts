@@ -18,6 +18,7 @@ import {
 import { replayFrom } from '../storage/replay';
 import { Refused, type Draft } from './commit';
 import { putPerson } from './draftPeople';
+import { withTimeline } from './timelines';
 
 const changeTimeline = (
   draft: Draft,
@@ -25,9 +26,9 @@ const changeTimeline = (
   change: (timeline: Timeline) => Timeline
 ): void => {
   draft.historyChanged = true;
-  const timeline = draft.timelines[personId];
+  const timeline = draft.timelines.get(personId);
   if (timeline)
-    draft.timelines = { ...draft.timelines, [personId]: change(timeline) };
+    draft.timelines = withTimeline(draft.timelines, personId, change(timeline));
 };
 
 export const eventIn = async (

@@ -7,6 +7,6 @@ export const clearRecords = async (draft: Draft): Promise<void> => {
   draft.people = [];
   draft.tombstones = [];
   draft.causeTags = [];
-  draft.timelines = {};
+  draft.timelines = new Map();
   draft.historyChanged = true;
 };

@@ -209,7 +209,7 @@ test('waiting taps land before a write, and show in an open timeline', async () 
   await play(sam, 'G');
   expect(dump().events.map((row) => row.livesAfter)).toEqual([4.5, 4, 5]);
   expect(dump().events.reverse()).toMatchObject(
-    useStore.getState().timelines[sam].events
+    useStore.getState().timelines.get(sam).events
   );
 });
 

@@ -124,7 +124,10 @@ test('case 4: a hundred events in one millisecond keep their order on every open
     await restart();
     for (let page = 0; page < 4; page++) await loadTimelinePage(sam);
     expect(
-      useStore.getState().timelines[sam].events.map(({ id }) => id)
+      useStore
+        .getState()
+        .timelines.get(sam)
+        .events.map(({ id }) => id)
     ).toEqual(ids);
   }
 });
@@ -149,7 +152,7 @@ test('case 7: logging and undoing run the same statements after 20,000 events as
   const large = await statementsAfter(20_000);
   expect(large.statements).toEqual(small.statements);
 
-  const timeline = () => useStore.getState().timelines[large.sam];
+  const timeline = () => useStore.getState().timelines.get(large.sam);
   while (timeline()?.hasOlder !== false) await loadTimelinePage(large.sam);
   expect(timeline().events).toHaveLength(20_000);
   expect(timeline().events.at(-1).id).toBe('e1');

@@ -19,6 +19,7 @@ import { replayPerson } from './draftEvents';
 import { personIn, putPerson, setPinned } from './draftPeople';
 import { selectHasRoom, selectPerson } from './selectors';
 import type { AppState } from './state';
+import { withoutTimeline } from './timelines';
 
 export interface PersonForm extends Pick<
   Person,
@@ -121,9 +122,7 @@ export const deletePerson = (personId: string): Promise<Result> =>
     draft.tombstones = draft.tombstones.filter(
       (tombstone) => tombstone.personId !== personId
     );
-    draft.timelines = Object.fromEntries(
-      Object.entries(draft.timelines).filter(([id]) => id !== personId)
-    );
+    draft.timelines = withoutTimeline(draft.timelines, personId);
     draft.historyChanged = true;
   });
 

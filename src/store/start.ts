@@ -3,6 +3,7 @@ import { followClock } from './clock';
 import { loadRecords } from './load';
 import { followOutside } from './outside';
 import { followPaidTier } from './paidTier';
+import { followDeletions } from './scrub';
 
 /** Opens the database and starts whatever follows the store. */
 export const startStore = (): Promise<void> => {
@@ -17,6 +18,8 @@ let following = false;
 
 /** What can wait until the first screen is up. Android may mount the app twice. */
 export const startFollowers = (): void => {
-  if (!following) followPaidTier();
+  if (following) return;
   following = true;
+  followPaidTier();
+  followDeletions();
 };

@@ -11,7 +11,7 @@ export interface PagedTimeline {
 
 /** Holds a person's timeline in the store for as long as it is on screen. */
 export const useTimeline = (personId: string): PagedTimeline => {
-  const timeline = useStore((state) => state.timelines[personId]);
+  const timeline = useStore((state) => state.timelines.get(personId));
   const [failed, setFailed] = useState(false);
   const loadMore = useCallback(() => {
     loadTimelinePage(personId).then(

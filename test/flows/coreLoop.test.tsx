@@ -1,17 +1,30 @@
-import { act, fireEvent, render, screen, waitFor } from '@testing-library/react-native';
+import {
+  act,
+  fireEvent,
+  render,
+  screen,
+  waitFor,
+} from '@testing-library/react-native';
 import { Platform } from 'react-native';
 import { State } from 'react-native-gesture-handler';
-import { fireGestureHandler, getByGestureTestId } from 'react-native-gesture-handler/jest-utils';
+import {
+  fireGestureHandler,
+  getByGestureTestId,
+} from 'react-native-gesture-handler/jest-utils';
 import { DateTimePickerAndroid } from '@react-native-community/datetimepicker';
 import { App } from '../../App';
 import { useLayers } from '../../src/components/layers/layers';
 import { hideToast } from '../../src/components/toast';
+import { addDays, toCalendarDate } from '../../src/rules/dates';
+import { logMoment } from '../../src/store/logging';
+import { useStore } from '../../src/store/state';
 import { useReduceMotion } from '../../src/store/accessibility';
-import { add, dump, freshInstall, launch, restart } from '../store';
+import { add, dump, freshInstall, launch, MOMENTS, restart } from '../store';
 import { actionSheet, backButton } from './phone';
 
 const PATIENCE = { timeout: 10_000 };
-const find = (role, name) => screen.findByRole(role, { name, disabled: false }, PATIENCE);
+const find = (role, name) =>
+  screen.findByRole(role, { name, disabled: false }, PATIENCE);
 const lives = (label) => screen.findByLabelText(`${label} lives`, {}, PATIENCE);
 
 const tap = async (...names) => {
@@ -21,7 +34,8 @@ const tap = async (...names) => {
   }
 };
 
-const type = async (label, text) => fireEvent.changeText(await screen.findByLabelText(label), text);
+const type = async (label, text) =>
+  fireEvent.changeText(await screen.findByLabelText(label), text);
 
 const swipe = (translationY) =>
   act(async () =>
@@ -96,13 +110,25 @@ describe('with Sam', () => {
     await tap('Add person');
     await type('Name', 'Alex');
     if (Platform.OS === 'ios') {
-      fireEvent(screen.getByLabelText('Together since'), 'valueChange', {}, picked);
+      fireEvent(
+        screen.getByLabelText('Together since'),
+        'valueChange',
+        {},
+        picked
+      );
     } else {
-      jest.spyOn(DateTimePickerAndroid, 'open').mockImplementation(({ onValueChange }) => onValueChange({}, picked));
+      jest
+        .spyOn(DateTimePickerAndroid, 'open')
+        .mockImplementation(({ onValueChange }) => onValueChange({}, picked));
       await tap(/^Together since/);
     }
     await tap('Save');
-    await waitFor(() => expect(dump().people[1]).toMatchObject({ name: 'Alex', startDate: '2024-02-29' }));
+    await waitFor(() =>
+      expect(dump().people[1]).toMatchObject({
+        name: 'Alex',
+        startDate: '2024-02-29',
+      })
+    );
   });
 
   test('the back button closes a sheet first, and asks before dropping a note', async () => {
@@ -117,6 +143,20 @@ describe('with Sam', () => {
     await backButton.press();
     await find('button', 'Open Sam');
     expect(dump().events).toEqual([]);
+  });
+
+  test('a moment logged further east, where it is already tomorrow, opens for editing', async () => {
+    const tomorrow = addDays(toCalendarDate(new Date()), 1);
+    await act(async () => {
+      useStore.setState(({ people }) => ({
+        people: people.map((sam) => ({ ...sam, startDate: tomorrow })),
+      }));
+      await logMoment(dump().people[0].id, MOMENTS.F, {
+        at: `${tomorrow}T00:05:00+14:00`,
+      });
+    });
+    await tap('Open Sam', /No note yet/);
+    expect(await find('button', 'Delete')).toBeTruthy();
   });
 
   test('every tab opens', async () => {

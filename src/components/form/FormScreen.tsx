@@ -1,6 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement, ReactNode } from 'react';
-import { KeyboardAvoidingView, StyleSheet, View } from 'react-native';
+import { KeyboardAvoidingView, Platform, StyleSheet, View } from 'react-native';
 import { column, GUTTER, space } from '../../theme/scale';
 import { Header } from '../Header';
 import { RoundButton } from '../RoundButton';
@@ -27,7 +27,11 @@ export const FormScreen = ({
   const navigation = useNavigation();
   return (
     // It must start at the top of the window to measure the keyboard rightly.
-    <KeyboardAvoidingView behavior="padding" style={styles.room}>
+    <KeyboardAvoidingView
+      behavior="padding"
+      enabled={Platform.OS === 'android'}
+      style={styles.room}
+    >
       <Screen toasts="later">
         <Header
           left={
@@ -54,7 +58,8 @@ export const FormScreen = ({
             <Problem message={problem} />
           </View>
         )}
-        <ScrollBody>{children}</ScrollBody>
+        {/* On iOS only this scrolls a multiline field into view. */}
+        <ScrollBody automaticallyAdjustKeyboardInsets>{children}</ScrollBody>
       </Screen>
     </KeyboardAvoidingView>
   );

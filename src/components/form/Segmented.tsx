@@ -18,6 +18,8 @@ interface SegmentedProps<Value> {
   segments: Segment<Value>[];
   value: Value;
   onChange: (value: Value) => void;
+  /** Only as wide as its segments, for the end of a row. */
+  compact?: boolean;
 }
 
 export const Segmented = <Value,>({
@@ -25,10 +27,15 @@ export const Segmented = <Value,>({
   segments,
   value,
   onChange,
+  compact = false,
 }: SegmentedProps<Value>): ReactElement => {
   const styles = useStyles();
   return (
-    <View role="radiogroup" aria-label={label} style={styles.track}>
+    <View
+      role="radiogroup"
+      aria-label={label}
+      style={[styles.track, compact && styles.compact]}
+    >
       {segments.map((segment) => (
         <Radio
           key={segment.label}
@@ -36,7 +43,11 @@ export const Segmented = <Value,>({
           selected={segment.value === value}
           disabled={segment.disabled}
           onPress={() => onChange(segment.value)}
-          style={[styles.segment, segment.value === value && styles.selected]}
+          style={[
+            styles.segment,
+            !compact && styles.wide,
+            segment.value === value && styles.selected,
+          ]}
         >
           <Text
             variant="figure"
@@ -52,6 +63,7 @@ export const Segmented = <Value,>({
 };
 
 const useStyles = themedStyles(({ colors, radius, dark }) => ({
+  compact: { alignSelf: 'flex-start' },
   track: {
     flexDirection: 'row',
     padding: space.hair,
@@ -60,10 +72,11 @@ const useStyles = themedStyles(({ colors, radius, dark }) => ({
   },
   segment: {
     ...centered,
-    flexGrow: 1,
+
     minWidth: size.button,
     minHeight: size.target,
     borderRadius: radius.pill,
   },
+  wide: { flexGrow: 1 },
   selected: { backgroundColor: colors.main },
 }));

@@ -3,6 +3,7 @@ import { useCallback, useState, type ReactElement } from 'react';
 import { MIN_MOMENTS } from '../../rules/insights';
 import { readInsights, type InsightsView } from '../../store/insights';
 import { useHistoryQuery } from '../../store/useHistoryQuery';
+import { AfterFirstPaint } from '../AfterFirstPaint';
 import { PaidInsights } from '../paid/PaidInsights';
 import { ReadFailure } from '../ReadFailure';
 import { CostByCauseCard } from './CostByCauseCard';
@@ -45,18 +46,22 @@ export const PersonInsights = ({
             weekdays={insights.weekdays}
             fights={insights.tally.fights}
           />
-          <GoodPartsCard
-            insights={insights}
-            onMore={() =>
-              setView({
-                ...view,
-                goodPartsShown: view.goodPartsShown + GOOD_PARTS_PAGE,
-              })
-            }
-          />
+          <AfterFirstPaint>
+            <GoodPartsCard
+              insights={insights}
+              onMore={() =>
+                setView({
+                  ...view,
+                  goodPartsShown: view.goodPartsShown + GOOD_PARTS_PAGE,
+                })
+              }
+            />
+          </AfterFirstPaint>
         </>
       )}
-      <PaidInsights personId={personId} />
+      <AfterFirstPaint>
+        <PaidInsights personId={personId} />
+      </AfterFirstPaint>
     </>
   );
 };

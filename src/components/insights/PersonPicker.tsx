@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { ScrollView, StyleSheet, View } from 'react-native';
+import { FlatList, StyleSheet } from 'react-native';
 import { isCurrent } from '../../rules/freeLimit';
 import { selectPerson } from '../../store/selectors';
 import { useStore } from '../../store/state';
@@ -18,22 +18,26 @@ export const PersonPicker = ({
   selectedId,
   onSelect,
 }: PersonPickerProps): ReactElement => (
-  <ScrollView
+  <FlatList
+    role="radiogroup"
+    aria-label="Person"
     horizontal
+    data={personIds}
+    extraData={selectedId}
+    keyExtractor={(id) => id}
+    renderItem={({ item }) => (
+      <PersonChip
+        personId={item}
+        selected={item === selectedId}
+        onPress={() => onSelect(item)}
+      />
+    )}
+    initialNumToRender={6}
+    windowSize={3}
     showsHorizontalScrollIndicator={false}
     style={styles.bleed}
-  >
-    <View role="radiogroup" aria-label="Person" style={styles.chips}>
-      {personIds.map((id) => (
-        <PersonChip
-          key={id}
-          personId={id}
-          selected={id === selectedId}
-          onPress={() => onSelect(id)}
-        />
-      ))}
-    </View>
-  </ScrollView>
+    contentContainerStyle={styles.chips}
+  />
 );
 
 interface PersonChipProps {
@@ -56,7 +60,6 @@ const PersonChip = ({ personId, ...chip }: PersonChipProps): ReactElement => {
 const styles = StyleSheet.create({
   bleed: { flexGrow: 0, marginHorizontal: -GUTTER },
   chips: {
-    flexDirection: 'row',
     alignItems: 'center',
     gap: space.s,
     paddingHorizontal: GUTTER,

@@ -27,6 +27,7 @@ export const FullLayer = ({
     <KeyboardAvoidingView behavior="padding" style={styles.ground}>
       <View
         role="dialog"
+        collapsable={false}
         aria-modal
         aria-label={title}
         onAccessibilityEscape={close}

@@ -1,7 +1,11 @@
-import { useMemo, type ReactElement } from 'react';
+import { useEffect, useMemo, type ReactElement } from 'react';
 import { Animated, Pressable } from 'react-native';
 import { mayMove, spring, useAnimatedValue } from '../motion';
-import { PRESSED_OPACITY, type SpringyProps } from './pressProps';
+import {
+  DISABLED_OPACITY,
+  PRESSED_OPACITY,
+  type SpringyProps,
+} from './pressProps';
 
 const AnimatedPressable = Animated.createAnimatedComponent(Pressable);
 
@@ -12,7 +16,10 @@ export const Springy = ({
   ...props
 }: SpringyProps): ReactElement => {
   const scale = useAnimatedValue(1);
-  const opacity = useAnimatedValue(1);
+  // The native driver owns the opacity, so a plain style could not dim it.
+  const atRest = props.disabled ? DISABLED_OPACITY : 1;
+  const opacity = useAnimatedValue(atRest);
+  useEffect(() => opacity.setValue(atRest), [opacity, atRest]);
   const motion = useMemo(
     () => ({ opacity, transform: [{ scale }] }),
     [opacity, scale]
@@ -25,10 +32,10 @@ export const Springy = ({
           : opacity.setValue(PRESSED_OPACITY)
       }
       onPressOut={() => {
-        opacity.setValue(1);
+        opacity.setValue(atRest);
         spring(scale, 1);
       }}
-      style={[motion, style]}
+      style={[style, motion]}
       {...props}
     />
   );

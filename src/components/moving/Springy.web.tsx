@@ -3,7 +3,11 @@ import { Pressable, StyleSheet, type ViewStyle } from 'react-native';
 import { useTheme } from '../../theme/context';
 import { duration } from '../../theme/scale';
 import { mayMove } from '../motion';
-import { PRESSED_OPACITY, type SpringyProps } from './pressProps';
+import {
+  DISABLED_OPACITY,
+  PRESSED_OPACITY,
+  type SpringyProps,
+} from './pressProps';
 
 /** The browser runs the spring itself, as the native driver does on a phone. */
 export const Springy = ({
@@ -20,21 +24,22 @@ export const Springy = ({
         pixelated ? styles.stepped : styles.spring,
         style,
         pressed && pressedStyle(),
+        props.disabled && styles.disabled,
       ]}
       {...props}
     />
   );
 };
 
-const transition = (transitionTimingFunction: string): ViewStyle =>
-  ({
-    transitionProperty: 'transform',
-    transitionDuration: `${duration.quick}ms`,
-    transitionTimingFunction,
-  });
+const transition = (transitionTimingFunction: string): ViewStyle => ({
+  transitionProperty: 'transform',
+  transitionDuration: `${duration.quick}ms`,
+  transitionTimingFunction,
+});
 
 const styles = StyleSheet.create({
   spring: transition('cubic-bezier(0.3, 1.5, 0.6, 1)'),
   stepped: transition('steps(2, start)'),
+  disabled: { opacity: DISABLED_OPACITY },
   dimmed: { opacity: PRESSED_OPACITY },
 });

@@ -14,3 +14,5 @@ export interface SpringyProps extends Omit<
 
 /** Shows the press where nothing may move. */
 export const PRESSED_OPACITY = 0.7;
+
+export const DISABLED_OPACITY = 0.45;

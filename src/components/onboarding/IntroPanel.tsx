@@ -31,7 +31,7 @@ export const IntroPanel = ({
           <Picture width={width} height={height} />
         </View>
       </Stage>
-      <View aria-live="polite" style={styles.words}>
+      <View aria-live="polite" collapsable={false} style={styles.words}>
         <Text role="heading" aria-level={1} variant="title" center>
           {pixelated
             ? headline + stressed

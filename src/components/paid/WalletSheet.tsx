@@ -53,7 +53,7 @@ export const WalletSheet = ({
       <View ref={preview} collapsable={false} style={styles.preview}>
         <LargeTombstone name={person.name} tombstone={tombstone} />
       </View>
-      <View aria-live="polite">
+      <View aria-live="polite" collapsable={false}>
         <SheetText>{note}</SheetText>
       </View>
       <View style={styles.aside}>

@@ -1,5 +1,6 @@
 import { useState, type ReactElement } from 'react';
 import { View } from 'react-native';
+import { announce } from '../../services/announce';
 import { openLink } from '../../services/device';
 import { themedStyles } from '../../theme/context';
 import { useLargeText } from '../../theme/layout';
@@ -7,6 +8,8 @@ import { centered, row, size, space } from '../../theme/scale';
 import { Icon, type IconName } from '../icons/Icon';
 import { Text } from '../Text';
 import { Touchable } from '../Touchable';
+
+const FAILED = 'This device could not open it. Hold the line above to copy it.';
 
 interface ContactRowProps {
   icon: IconName;
@@ -30,7 +33,10 @@ export const ContactRow = ({
   const [failed, setFailed] = useState(false);
   const tone = urgent ? 'onMain' : 'text';
   const open = (): void =>
-    void openLink(link).then((opened) => setFailed(!opened));
+    void openLink(link).then((opened) => {
+      setFailed(!opened);
+      if (!opened) announce(FAILED);
+    });
 
   return (
     <Touchable
@@ -54,9 +60,7 @@ export const ContactRow = ({
           variant="caption"
           tone={urgent ? tone : 'secondText'}
         >
-          {failed
-            ? 'This device could not open it. Hold the line above to copy it.'
-            : caption}
+          {failed ? FAILED : caption}
         </Text>
       </View>
       {!urgent && <Icon name="forward" size="small" tone="secondText" />}

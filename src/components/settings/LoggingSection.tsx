@@ -11,6 +11,7 @@ export const LoggingSection = (): ReactElement => (
   <Group title="Playing">
     <Row icon="fight" label="Default fight cost">
       <Segmented
+        compact
         label="Default fight cost"
         value={useSetting('defaultFightCost')}
         onChange={(defaultFightCost) => saveSetting({ defaultFightCost })}

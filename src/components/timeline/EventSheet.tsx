@@ -75,7 +75,7 @@ const EventSheet = ({
           value={day}
           onChange={setDay}
           earliest={[person.startDate, dayOf(event.at)].sort()[0]}
-          latest={today}
+          latest={[today, dayOf(event.at)].sort()[1]}
           disabled={timeLock !== null}
         />
         <PickerRow

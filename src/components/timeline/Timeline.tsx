@@ -56,7 +56,7 @@ const TimelineList = memo(function TimelineList({
       data={events}
       keyExtractor={keyOf}
       renderItem={renderRow}
-      initialNumToRender={5}
+      initialNumToRender={4}
       maxToRenderPerBatch={2}
       windowSize={5}
       onEndReached={timeline?.hasOlder && !failed ? loadMore : undefined}
@@ -85,7 +85,7 @@ export const Timeline = ({ person }: { person: Person }): ReactElement => {
   return (
     <TimelineList
       person={useDeferredValue(person)}
-      timeline={useDeferredValue(timeline)}
+      timeline={useDeferredValue(timeline) ?? timeline}
       {...paging}
     />
   );

@@ -4,7 +4,7 @@ import type { NotificationCenter } from './types';
 
 const CHANNEL_ID = 'weekly-summary';
 
-// Importing it is slow, and throws in Expo Go on Android, so a call loads it.
+// Importing it is slow, so the first call loads it.
 const library = (): typeof Library =>
   // eslint-disable-next-line @typescript-eslint/no-require-imports
   require('expo-notifications') as typeof Library;
