@@ -18,6 +18,8 @@ const onPhone = (platform, testMatch) => ({
 // Tests that render (.tsx) run under both phones' presets, the rest once.
 module.exports = {
   testTimeout: 60_000,
+  // Never in band, where a timer that the app left running would hold Jest open.
+  maxWorkers: Math.max(2, require('node:os').availableParallelism() - 1),
   projects: [
     onPhone('ios', [
       '<rootDir>/src/**/*.test.{ts,tsx}',

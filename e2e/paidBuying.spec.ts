@@ -44,7 +44,6 @@ test('acceptance check 10: in airplane mode a fight and Insights work, and purch
   await expect(ad(app)).toHaveCount(0);
 
   await app.tap('Open Sam');
-  // No swipes: closing their DevTools session puts the browser back online.
   for (const cause of ['Money', 'Money', 'Lies']) {
     await app.tap('Fight');
     await app.radio(cause).tap();

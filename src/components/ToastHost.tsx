@@ -3,6 +3,7 @@ import { AccessibilityInfo, Platform, View } from 'react-native';
 import { announce } from '../services/announce';
 import { useAllows } from '../store/selectors';
 import { themedStyles } from '../theme/context';
+import { useLargeText } from '../theme/layout';
 import { centered, column, GUTTER, row, size, space } from '../theme/scale';
 import { useEntrance } from './motion';
 import { Moving } from './moving/Moving';
@@ -29,6 +30,7 @@ const ToastView = memo(function ToastView({
   toast: Toast;
 }): ReactElement {
   const styles = useStyles();
+  const largeText = useLargeText();
   const entrance = useEntrance();
   const jokesAllowed = useAllows('jokes');
 
@@ -47,7 +49,7 @@ const ToastView = memo(function ToastView({
 
   return (
     <Moving value={entrance} frames={RISE} style={styles.toast}>
-      <View style={styles.words}>
+      <View style={[styles.words, largeText && styles.ownLine]}>
         <Text variant="label" tone="ground">
           {toast.message}
         </Text>
@@ -86,16 +88,15 @@ export const ToastHost = ({
   bottomInset: number;
 }): ReactElement => {
   const styles = useStyles();
-  const latest = useToast();
-  // It arrives just after what it reports, but leaves at once.
-  const deferred = useDeferredValue(latest);
-  const toast = latest && deferred;
+  const toast = useToast();
+  // It arrives just after what it reports. Once up, it is never out of date.
+  const arrived = useDeferredValue(toast !== null);
   return (
     <View
       aria-live="polite"
       style={[styles.host, { bottom: bottomInset + space.m }]}
     >
-      {toast && <ToastView toast={toast} />}
+      {toast && arrived && <ToastView toast={toast} />}
     </View>
   );
 };
@@ -117,7 +118,8 @@ const useStyles = themedStyles(({ colors, radius, raised }) => ({
     borderRadius: radius.sheet,
     backgroundColor: colors.text,
   },
-  words: { flexGrow: 1, maxWidth: '100%', padding: space.s },
+  words: { flex: 1, padding: space.s },
+  ownLine: { minWidth: '100%' },
   action: { ...centered, minHeight: size.target, paddingHorizontal: space.s },
   actionLabel: { textDecorationLine: 'underline' },
 }));

@@ -8,6 +8,7 @@ import {
   type NativeStackNavigationOptions,
 } from '@react-navigation/native-stack';
 import { useDeferredValue, useMemo, type ReactElement } from 'react';
+import { shieldLastTouch } from '../components/layers/TapShield';
 import { useMayMove } from '../components/motion';
 import { ArchiveScreen } from '../screens/ArchiveScreen';
 import { GameOverScreen } from '../screens/GameOverScreen';
@@ -63,6 +64,7 @@ export const Navigation = (): ReactElement => {
     <NavigationContainer
       ref={navigator}
       onReady={warmUp}
+      onStateChange={shieldLastTouch}
       theme={theme}
       documentTitle={{ enabled: false }}
     >

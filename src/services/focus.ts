@@ -5,7 +5,11 @@ const MOUNTED_MS = 250;
 /** Moves the screen reader to a view, once the native side has it. */
 export const moveFocus = (view: View): void =>
   void setTimeout(
-    () => AccessibilityInfo.sendAccessibilityEvent(view, 'focus'),
+    AccessibilityInfo.sendAccessibilityEvent.bind(
+      AccessibilityInfo,
+      view,
+      'focus'
+    ),
     MOUNTED_MS
   );
 

@@ -106,8 +106,9 @@ export const readCausesOf = (sql: Sql, personId: string): Promise<string[]> =>
     personId
   );
 
+/** A private row does not keep a chip on the fight sheet. */
 export const isCauseInUse = async (sql: Sql, label: string): Promise<boolean> =>
   (await sql.json<number>(
-    'SELECT EXISTS (SELECT 1 FROM events WHERE causeTag = ?)',
+    "SELECT EXISTS (SELECT 1 FROM events WHERE causeTag = ? AND kind <> 'unsafe')",
     label
   )) === 1;

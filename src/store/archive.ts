@@ -101,7 +101,12 @@ export const restorePerson = (personId: string): Promise<Result<Logged>> =>
       kind: 'restore',
       delta: restoreDelta(person.lives),
     });
-    return appendEvent(draft, { ...person, updatedAt: event.at }, event);
+    // What shows outside the app never restarts unasked.
+    return appendEvent(
+      draft,
+      { ...person, nicknameSync: false, updatedAt: event.at },
+      event
+    );
   });
 
 export const editEpitaph = (

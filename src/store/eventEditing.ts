@@ -56,9 +56,10 @@ const crossesTurningPoint = async (
 
 export type EventEdit = Pick<LifeEvent, 'causeTag' | 'note' | 'at'>;
 
-export const editEvent = (
+const rewriteEvent = (
   eventId: string,
-  edit: EventEdit
+  edit: EventEdit,
+  checkMove: boolean
 ): Promise<Result<Person>> =>
   commit(async (draft) => {
     const before = await eventIn(draft, eventId);
@@ -69,7 +70,7 @@ export const editEvent = (
       ...edit,
       causeTag: await resolveCause(draft, edit.causeTag, before.kind),
     };
-    if (after.at !== before.at) {
+    if (checkMove && after.at !== before.at) {
       refuseIf(
         moveRefusal(
           person,
@@ -88,3 +89,12 @@ export const editEvent = (
       Math.min(instantOf(before.at), instantOf(after.at))
     );
   });
+
+export const editEvent = (
+  eventId: string,
+  edit: EventEdit
+): Promise<Result<Person>> => rewriteEvent(eventId, edit, true);
+
+/** Works even where the edit led to game over, which locks times. */
+export const undoEditEvent = (original: StoredEvent): Promise<Result<Person>> =>
+  rewriteEvent(original.id, original, false);

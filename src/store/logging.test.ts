@@ -107,6 +107,38 @@ test('the cause of an unsafe moment never becomes a chip', async () => {
   expect(useStore.getState().causeTags).toEqual([]);
 });
 
+test('a chip goes once only a private row uses its cause', async () => {
+  const sam = await add();
+  const { event } = await must(
+    logMoment(sam, MOMENTS.h, { causeTag: 'Threats' })
+  );
+  await must(logMoment(sam, MOMENTS.U, { causeTag: 'Threats' }));
+  await must(deleteEvent(event.id));
+  expect(useStore.getState().causeTags).toEqual([]);
+});
+
+test('safety mode is saved by itself once storage works again', async () => {
+  const sam = await add();
+  jest.useFakeTimers({ doNotFake: ['nextTick', 'setImmediate'] });
+  sqlite.failIf = () => true;
+  await logMoment(sam, MOMENTS.U);
+  await jest.advanceTimersByTimeAsync(3000);
+  sqlite.failIf = undefined;
+  await jest.advanceTimersByTimeAsync(1000);
+  await restart();
+  expect(useStore.getState().settings.safetyMode).toBe(true);
+});
+
+test('restoring someone does not restart their nickname', async () => {
+  const sam = await add({ contactId: 'contact', nicknameSync: true });
+  await must(archivePerson(sam, INSCRIPTION));
+  await must(restorePerson(sam));
+  expect(personOf(sam)).toMatchObject({
+    contactId: 'contact',
+    nicknameSync: false,
+  });
+});
+
 test('case 4: a hundred events in one millisecond keep their order on every open', async () => {
   const sam = await add();
   const ids = [];

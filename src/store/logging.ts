@@ -49,7 +49,16 @@ export const recordMoment = async (
   return appendEvent(draft, person, event);
 };
 
-export const logMoment = (
+const RETRY_MS = 1000;
+
+/** Any commit saves safety mode, so an empty one is tried until one lands. */
+const keepSavingSafetyMode = (): void =>
+  void setTimeout(() => {
+    if (useStore.getState().unsavedSafetySince !== null)
+      void commit(() => undefined).then(keepSavingSafetyMode);
+  }, RETRY_MS);
+
+export const logMoment = async (
   personId: string,
   moment: Moment,
   details: MomentDetails = {}
@@ -57,9 +66,11 @@ export const logMoment = (
   const at = details.at ?? toTimestamp(new Date());
   // Safety mode starts now, whether or not the save works.
   if (moment.kind === 'unsafe') useStore.setState({ unsavedSafetySince: at });
-  return commit((draft) =>
+  const result = await commit((draft) =>
     recordMoment(draft, personId, moment, { ...details, at })
   );
+  if (!result.ok && moment.kind === 'unsafe') keepSavingSafetyMode();
+  return result;
 };
 
 export const takeLastChance = (personId: string): Promise<Result<Logged>> =>

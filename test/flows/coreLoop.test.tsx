@@ -22,6 +22,8 @@ import { useReduceMotion } from '../../src/store/accessibility';
 import { add, dump, freshInstall, launch, MOMENTS, restart } from '../store';
 import { actionSheet, backButton } from './phone';
 
+jest.mock('expo-contacts', () => require('../standIns/expoContacts'));
+
 const PATIENCE = { timeout: 10_000 };
 const find = (role, name) =>
   screen.findByRole(role, { name, disabled: false }, PATIENCE);

@@ -1,6 +1,7 @@
 import { useState, type ReactElement } from 'react';
 import { TextInput, type TextInputProps } from 'react-native';
 import { themedStyles, useTheme } from '../../theme/context';
+import { useLargeText } from '../../theme/layout';
 import { size, space } from '../../theme/scale';
 import { scaledType } from '../../theme/textScale';
 
@@ -19,6 +20,7 @@ export const Input = ({
 }: InputProps): ReactElement => {
   const styles = useStyles();
   const { colors, dark, type } = useTheme();
+  const largeText = useLargeText();
   const [focused, setFocused] = useState(false);
   return (
     <TextInput
@@ -39,7 +41,10 @@ export const Input = ({
       style={[
         styles.input,
         scaledType(type.body),
-        props.multiline === true && styles.multiline,
+        props.multiline === true && [
+          styles.multiline,
+          largeText && styles.tall,
+        ],
         focused && styles.focused,
         invalid && styles.invalid,
         style,
@@ -64,6 +69,7 @@ const useStyles = themedStyles(({ colors, radius, edge, type }) => ({
     backgroundColor: colors.card,
   },
   multiline: { maxHeight: 2 * size.target, textAlignVertical: 'top' },
+  tall: { maxHeight: 3 * size.target },
   focused: {
     borderColor: colors.main,
     outlineWidth: size.line,

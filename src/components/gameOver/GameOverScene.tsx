@@ -19,6 +19,8 @@ import { Text } from '../Text';
 
 const REVEAL_MS = 4 * duration.slow;
 const LIVES_SHARE_OF_WINDOW = 0.19;
+// On a shorter screen the figures would push a choice out of view.
+const ROOM_FOR_FIGURES = 660;
 
 /** The last life goes out once more, for the whole screen to see. */
 const useLastLife = (): number => {
@@ -69,9 +71,8 @@ export const GameOverScene = ({ person }: { person: Person }): ReactElement => {
   const { name, pixelated } = useTheme();
   const staged = useAllows('graves');
   const width = useContentWidth();
-  const height = Math.round(
-    useWindowDimensions().height * LIVES_SHARE_OF_WINDOW
-  );
+  const windowHeight = useWindowDimensions().height;
+  const height = Math.round(windowHeight * LIVES_SHARE_OF_WINDOW);
   const days = daysTogether(person.startDate, useToday());
   const toll = useHistoryQuery(readToll, person.id).value;
   const drawnLives = useLastLife();
@@ -110,19 +111,21 @@ export const GameOverScene = ({ person }: { person: Person }): ReactElement => {
         </Text>
         <Joke occasion="gameOver" about={person} />
       </Moving>
-      <Moving value={progress} frames={reveal.toll}>
-        <Card>
-          <Figures
-            variant="heading"
-            figures={[
-              ...tollFigures(days, toll?.livesLost ?? '–'),
-              ...(topCause === null
-                ? []
-                : [{ value: topCause, caption: 'top cause' }]),
-            ]}
-          />
-        </Card>
-      </Moving>
+      {windowHeight >= ROOM_FOR_FIGURES && (
+        <Moving value={progress} frames={reveal.toll}>
+          <Card>
+            <Figures
+              variant="heading"
+              figures={[
+                ...tollFigures(days, toll?.livesLost ?? '–'),
+                ...(topCause === null
+                  ? []
+                  : [{ value: topCause, caption: 'top cause' }]),
+              ]}
+            />
+          </Card>
+        </Moving>
+      )}
     </View>
   );
 };

@@ -37,7 +37,6 @@ const GLYPHS = {
   call: 'call',
   message: 'chatbubble',
   location: 'location',
-  info: 'information-circle',
   globe: 'globe',
   joke: 'happy',
   hidden: 'eye-off',

@@ -1,6 +1,7 @@
 import {
   createContext,
   useContext,
+  useDeferredValue,
   useEffect,
   useMemo,
   type ReactElement,
@@ -16,6 +17,7 @@ import {
 import { moveFocus } from '../../services/focus';
 import { animate, useEntrance } from '../motion';
 import { closeLayer, removeLayer, useLayers, type Layer } from './layers';
+import { noteTouch, TapShield } from './TapShield';
 
 interface LayerHandle {
   close: () => void;
@@ -82,14 +84,22 @@ export const LayerHost = ({
 }): ReactElement => {
   const layers = useLayers();
   const top = layers.filter(({ closing }) => !closing).at(-1);
+  const covered = top !== undefined;
+  // `inert` restyles the whole app, so it waits until the layer is painted.
+  const settled = useDeferredValue(covered);
   return (
-    <View style={styles.host}>
-      <View {...reachable(top === undefined)} style={styles.host}>
+    <View onStartShouldSetResponderCapture={noteTouch} style={styles.host}>
+      <View
+        {...reachable(!covered)}
+        {...{ inert: covered && settled }}
+        style={styles.host}
+      >
         {children}
       </View>
       {layers.map((layer) => (
         <LayerView key={layer.id} layer={layer} onTop={layer === top} />
       ))}
+      <TapShield />
     </View>
   );
 };

@@ -26,6 +26,7 @@ import { useLayer } from './LayerHost';
 import { useDialog } from './useDialog';
 
 const DISMISS_DRAG = 80;
+const LONG_TITLE = 32;
 const FADE = { opacity: { 0: 0, 1: 1 } };
 
 export interface SheetProps {
@@ -95,7 +96,10 @@ export const Sheet = ({
             <View ref={claimVerticalSwipes} collapsable={false}>
               <View style={styles.handle} />
               <View style={styles.header}>
-                <DialogTitle ref={titleRef} variant="heading">
+                <DialogTitle
+                  ref={titleRef}
+                  variant={title.length > LONG_TITLE ? 'strong' : 'heading'}
+                >
                   {title}
                 </DialogTitle>
                 <SupportButton />

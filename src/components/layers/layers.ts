@@ -1,6 +1,7 @@
 import type { ReactElement, RefObject } from 'react';
 import { Keyboard, type View } from 'react-native';
 import { create } from 'zustand';
+import { shieldLastTouch } from './TapShield';
 
 // Sheets and Safety Help are drawn over the navigator rather than as native
 // modals. They stack, open at once, work with no navigator, and cannot clash
@@ -29,16 +30,19 @@ const change = (update: (layers: Layer[]) => Layer[]): void =>
 
 export const openLayer = (content: ReactElement): void => {
   Keyboard.dismiss();
+  shieldLastTouch();
   const layer = { id: nextId++, content, opener: lastPressed, closing: false };
   change((layers) => [...layers, layer]);
 };
 
-export const closeLayer = (id: number): void =>
+export const closeLayer = (id: number): void => {
+  shieldLastTouch();
   change((layers) =>
     layers.map((layer) =>
       layer.id === id ? { ...layer, closing: true } : layer
     )
   );
+};
 
 export const removeLayer = (id: number): void =>
   change((layers) => layers.filter((layer) => layer.id !== id));

@@ -9,9 +9,11 @@ export const useDialog = (onBack: () => void): RefObject<View | null> => {
   const title = useRef<View>(null);
   const back = useEffectEvent(onBack);
 
-  useEffect(() => {
-    if (title.current) moveFocus(title.current);
-  }, []);
+  const takeFocus = useEffectEvent(() => {
+    if (onTop && title.current) moveFocus(title.current);
+  });
+
+  useEffect(() => takeFocus(), []);
 
   useEffect(() => (onTop ? onBackRequest(() => back()) : undefined), [onTop]);
 

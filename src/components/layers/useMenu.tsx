@@ -4,6 +4,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { nameActionSheet } from '../../services/focus';
 import { THEMES, useTheme } from '../../theme/context';
 import { column } from '../../theme/scale';
+import { scaledType } from '../../theme/textScale';
 import { Button } from '../Button';
 import { mayMove } from '../motion';
 import { useLayer } from './LayerHost';
@@ -48,7 +49,11 @@ export const useMenu = (): ((menu: Menu) => void) => {
         cancelButtonIndex: items.length,
         useModal: true,
         userInterfaceStyle: dark ? 'dark' : 'light',
-        textStyle: { ...type.strong, color: colors.text },
+        textStyle: {
+          ...type.strong,
+          ...scaledType(type.strong),
+          color: colors.text,
+        },
         containerStyle: {
           ...column,
           paddingBottom: bottom,

@@ -38,7 +38,7 @@ export const LIFE_STYLE_FACTS: Record<LifeStyle, LifeStyleFacts> = {
     label: 'Wine',
     light: '#E5395B',
     drawing: { width: 76, height: 120 },
-    body: 0.8,
+    body: 0.86,
     sprite: TALL_SPRITE,
   },
   rubies: {

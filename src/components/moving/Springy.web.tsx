@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import type { KeyboardEvent, ReactElement } from 'react';
 import { Pressable, StyleSheet, type ViewStyle } from 'react-native';
 import { useTheme } from '../../theme/context';
 import { duration } from '../../theme/scale';
@@ -8,6 +8,13 @@ import {
   PRESSED_OPACITY,
   type SpringyProps,
 } from './pressProps';
+
+/** react-native-web takes Space only for a button. */
+const pressOnSpace = (event: KeyboardEvent<HTMLElement>): void => {
+  if (event.key !== ' ') return;
+  event.preventDefault();
+  event.currentTarget.click();
+};
 
 /** The browser runs the spring itself, as the native driver does on a phone. */
 export const Springy = ({
@@ -20,6 +27,7 @@ export const Springy = ({
     mayMove() ? { transform: `scale(${pressedScale})` } : styles.dimmed;
   return (
     <Pressable
+      {...(props.role !== 'button' && { onKeyDown: pressOnSpace })}
       style={({ pressed }) => [
         pixelated ? styles.stepped : styles.spring,
         style,

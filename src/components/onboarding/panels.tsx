@@ -168,7 +168,8 @@ const useStyles = themedStyles(({ colors, radius }) => ({
   promise: {
     ...row,
     gap: space.m,
-    padding: space.l,
+    paddingHorizontal: space.l,
+    paddingVertical: space.s + space.hair,
     borderRadius: radius.row,
     backgroundColor: colors.card,
   },

@@ -1,6 +1,7 @@
 import { useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { textRefusal } from '../../rules/text';
+import type { StoredEvent } from '../../rules/types';
 import { logMoment } from '../../store/logging';
 import { useSetting } from '../../store/selectors';
 import { space } from '../../theme/scale';
@@ -10,6 +11,7 @@ import { confirmDiscard } from '../layers/confirm';
 import { useLayer } from '../layers/LayerHost';
 import { openLayer } from '../layers/layers';
 import { Sheet } from '../layers/Sheet';
+import { EventSheet } from '../timeline/EventSheet';
 import { useSave } from '../useSave';
 import { CausePicker } from './CausePicker';
 import { fightChoices, UNSAFE_LABEL } from './fightChoices';
@@ -23,10 +25,20 @@ const FightSheet = ({ personId }: { personId: string }): ReactElement => {
   const [causeTag, setCauseTag] = useState('');
   const [note, setNote] = useState('');
   const [writingNote, setWritingNote] = useState(false);
+  const [savedBare, setSavedBare] = useState<StoredEvent>();
   const details = { causeTag, note };
   const tooLong =
     (textRefusal('note', note) ?? textRefusal('causeTag', causeTag)) !== null;
 
+  // Words that are too long never hold up the moment: they wait beside it.
+  const feltUnsafe = (): void =>
+    save(() =>
+      tooLong
+        ? logUnsafe(personId, {}, ({ event }) => setSavedBare(event))
+        : logUnsafe(personId, details, close)
+    );
+
+  if (savedBare) return <EventSheet event={savedBare} typed={details} />;
   return (
     <Sheet
       title="What happened?"
@@ -66,7 +78,7 @@ const FightSheet = ({ personId }: { personId: string }): ReactElement => {
           icon="shield"
           look="outline"
           style={styles.apart}
-          onPress={() => save(() => logUnsafe(personId, details, close))}
+          onPress={feltUnsafe}
         />
       </View>
     </Sheet>

@@ -15,6 +15,7 @@ import { LivesRow } from '../lives/LivesRow';
 import { openUpsell } from '../paid/UpsellSheet';
 import { Stage } from '../Stage';
 import { Text } from '../Text';
+import { nameVariant } from './nameVariant';
 import { QuickLog } from './QuickLog';
 import { StatusBadge } from './StatusBadge';
 
@@ -72,7 +73,7 @@ export const PersonCard = memo(function PersonCard({
       <View style={styles.passive}>
         <View style={styles.line}>
           <View style={styles.words}>
-            <Text variant="heading">{name}</Text>
+            <Text variant={nameVariant(name, 18)}>{name}</Text>
             <Text variant="caption" tone="secondText">
               {`${count(daysTogether(person.startDate, today), 'day')} together`}
             </Text>

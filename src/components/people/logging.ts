@@ -60,7 +60,7 @@ export const logAtOnce = async (
 export const logUnsafe = (
   personId: string,
   details: MomentDetails = {},
-  onSaved?: () => void
+  onSaved?: (logged: Logged) => void
 ): Promise<Result<Logged>> => {
   const at = toTimestamp(new Date());
   const save = async (): Promise<Result<Logged>> => {
@@ -69,7 +69,7 @@ export const logUnsafe = (
       { kind: 'unsafe' },
       { ...details, at }
     );
-    if (result.ok) onSaved?.();
+    if (result.ok) onSaved?.(result.value);
     return result;
   };
   const result = save();

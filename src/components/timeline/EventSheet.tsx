@@ -4,7 +4,7 @@ import { clockTimeOf, dayOf, movedTo } from '../../rules/dates';
 import { timeLockRefusal } from '../../rules/refusals';
 import { textRefusal } from '../../rules/text';
 import type { Person, StoredEvent } from '../../rules/types';
-import { editEvent } from '../../store/eventEditing';
+import { editEvent, undoEditEvent } from '../../store/eventEditing';
 import { usePerson, useToday } from '../../store/selectors';
 import { space } from '../../theme/scale';
 import { Button } from '../Button';
@@ -18,29 +18,36 @@ import { Sheet } from '../layers/Sheet';
 import { CausePicker } from '../people/CausePicker';
 import { livesOf } from '../people/logging';
 import { NoteField } from '../people/NoteField';
-import { showToast } from '../toast';
+import { showToast, undoAction } from '../toast';
 import { useSave } from '../useSave';
 import { KIND_LABELS } from './eventWording';
 import { removeEvent } from './removeEvent';
+import { useConcealed } from './useConcealed';
 
 interface EventSheetProps {
   event: StoredEvent;
   focusNote?: boolean;
+  /** Words that were typed for it and are not saved yet. */
+  typed?: { causeTag: string; note: string };
 }
 
-const EventSheet = ({
+export const EventSheet = ({
   event,
   focusNote = false,
+  typed,
 }: EventSheetProps): ReactElement | null => {
   const { close } = useLayer();
   const { save, problem } = useSave();
   const person = usePerson(event.personId);
   const today = useToday();
-  const [causeTag, setCauseTag] = useState(event.causeTag ?? '');
-  const [note, setNote] = useState(event.note);
+  const [causeTag, setCauseTag] = useState(
+    typed?.causeTag ?? event.causeTag ?? ''
+  );
+  const [note, setNote] = useState(typed?.note ?? event.note);
   const [day, setDay] = useState(dayOf(event.at));
   const [time, setTime] = useState(clockTimeOf(event.at));
   const [deleteProblem, setDeleteProblem] = useState<string>();
+  const [concealed, reveal] = useConcealed(event.kind === 'unsafe');
   if (!person) return null;
 
   const at = movedTo(event.at, day, time);
@@ -51,11 +58,14 @@ const EventSheet = ({
   const tooLong =
     (textRefusal('note', note) ?? textRefusal('causeTag', causeTag)) !== null;
   const timeLock = timeLockRefusal(person);
+  const remove = (): void =>
+    removeEvent(event, { onDeleted: close, onFailed: setDeleteProblem });
   const showSaved = (after: Person): void => {
     close();
     showToast({
       message: 'Saved',
       detail: at === event.at ? undefined : livesOf(after),
+      actions: [undoAction(() => undoEditEvent(event), livesOf)],
     });
   };
 
@@ -64,10 +74,13 @@ const EventSheet = ({
       title={KIND_LABELS[event.kind]}
       onCloseAttempt={changed ? () => confirmDiscard(close) : undefined}
     >
-      <NoteField value={note} onChangeText={setNote} autoFocus={focusNote} />
-      {(event.kind === 'fight' || event.causeTag !== null) && (
-        <CausePicker value={causeTag} onChange={setCauseTag} />
+      {concealed ? (
+        <Button label="Tap to read" look="outline" onPress={reveal} />
+      ) : (
+        <NoteField value={note} onChangeText={setNote} autoFocus={focusNote} />
       )}
+      {(event.kind === 'fight' || Boolean(typed?.causeTag ?? event.causeTag)) &&
+        !concealed && <CausePicker value={causeTag} onChange={setCauseTag} />}
       <Group footnote={timeLock ?? undefined}>
         <PickerRow
           label="Date"
@@ -96,9 +109,7 @@ const EventSheet = ({
           label="Delete"
           look="danger"
           style={styles.button}
-          onPress={() =>
-            removeEvent(event, { onDeleted: close, onFailed: setDeleteProblem })
-          }
+          onPress={changed ? () => confirmDiscard(remove) : remove}
         />
         <Button
           label="Save"

@@ -57,8 +57,8 @@ const TimelineList = memo(function TimelineList({
       keyExtractor={keyOf}
       renderItem={renderRow}
       initialNumToRender={4}
-      maxToRenderPerBatch={2}
-      windowSize={5}
+      maxToRenderPerBatch={3}
+      windowSize={3}
       onEndReached={timeline?.hasOlder && !failed ? loadMore : undefined}
       contentContainerStyle={[
         styles.content,
@@ -79,15 +79,19 @@ const TimelineList = memo(function TimelineList({
   );
 });
 
-/** The buttons and the history. They are redrawn just after the lives. */
-export const Timeline = ({ person }: { person: Person }): ReactElement => {
+/** The buttons and the history. They are drawn just after the lives. */
+export const Timeline = ({
+  person,
+}: {
+  person: Person;
+}): ReactElement | null => {
   const { timeline, ...paging } = useTimeline(person.id);
+  const shownPerson = useDeferredValue<Person | null>(person, null);
+  const shownTimeline = useDeferredValue(timeline) ?? timeline;
   return (
-    <TimelineList
-      person={useDeferredValue(person)}
-      timeline={useDeferredValue(timeline) ?? timeline}
-      {...paging}
-    />
+    shownPerson && (
+      <TimelineList person={shownPerson} timeline={shownTimeline} {...paging} />
+    )
   );
 };
 
