@@ -127,7 +127,9 @@ test('a card logs in one tap, with Undo, and offers all choices when held', asyn
   await app.hold(app.button('Log a fight with Sam'));
   await app.choose('Fight −1');
   await expect(app.lives('Sam, 4 of 5')).toBeVisible();
-  await app.tap('Log a good day with Sam', 'Add note');
+  await app.tap('Log a good day with Sam');
+  await expect(app.text('Good day logged')).toBeVisible();
+  await app.tap('Add note');
   await app.field('Note').fill('Pancakes');
   await app.tap('Save', 'Open Sam');
   await expect(app.rows()).toHaveText([/Good day.*Pancakes/, /Fight.*−1/]);

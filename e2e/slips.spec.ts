@@ -132,6 +132,7 @@ test.describe('with a mouse and a keyboard', () => {
     await drag(page.getByTestId('lives-stage'), 0, 120);
     await app.button('Fight −1').click();
     await drag(app.rows(), -150, 0);
+    await expect(app.text('Moment deleted')).toBeVisible();
     await app.button('Undo').click();
     await expect(app.lives('Sam, 4 of 5')).toBeVisible();
   });
