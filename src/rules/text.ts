@@ -36,6 +36,13 @@ export const textRefusal = (field: TextFieldName, typed: string): Refusal => {
     : null;
 };
 
+/** What is typed for a moment: its note, then its cause. */
+export const momentTextRefusal = ({
+  note,
+  causeTag,
+}: Record<'note' | 'causeTag', string>): Refusal =>
+  textRefusal('note', note) ?? textRefusal('causeTag', causeTag);
+
 /** For searching: no accents, no letter case. */
 export const searchForm = (text: string): string =>
   text

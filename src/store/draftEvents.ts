@@ -55,15 +55,13 @@ const insertRows = async (
   return lastSequence;
 };
 
-/** Writes the row alone. Unless its lives are given, a replay must follow. */
+/** Writes the row alone; a replay must follow. */
 export const insertEvent = async (
   draft: Draft,
-  event: LifeEvent & { sequence?: number },
-  livesAfter = 0
-): Promise<StoredEvent> => ({
-  ...event,
-  sequence: await insertRows(draft, [{ ...event, livesAfter }]),
-});
+  event: StoredEvent
+): Promise<void> => {
+  await insertRows(draft, [{ ...event, livesAfter: 0 }]);
+};
 
 /** Removes the row alone; a replay must follow. */
 export const removeEvent = async (

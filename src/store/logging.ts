@@ -28,7 +28,7 @@ export const newEvent = (
 });
 
 /** It refuses before it writes anything. */
-export const recordMoment = async (
+const recordMoment = async (
   draft: Draft,
   personId: string,
   moment: Moment,

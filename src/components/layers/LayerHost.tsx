@@ -36,9 +36,12 @@ export const useLayer = (): LayerHandle => {
 };
 
 /** `inert` is the browser's word for out of the keyboard's reach. */
-const reachable = (isReachable: boolean): ViewProps & { inert: boolean } => ({
+const reachable = (
+  isReachable: boolean,
+  inert = !isReachable
+): ViewProps & { inert: boolean } => ({
   'aria-hidden': !isReachable,
-  inert: !isReachable,
+  inert,
   collapsable: false,
 });
 
@@ -89,11 +92,7 @@ export const LayerHost = ({
   const settled = useDeferredValue(covered);
   return (
     <View onStartShouldSetResponderCapture={noteTouch} style={styles.host}>
-      <View
-        {...reachable(!covered)}
-        {...{ inert: covered && settled }}
-        style={styles.host}
-      >
+      <View {...reachable(!covered, covered && settled)} style={styles.host}>
         {children}
       </View>
       {layers.map((layer) => (

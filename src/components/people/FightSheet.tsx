@@ -1,6 +1,6 @@
 import { useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { textRefusal } from '../../rules/text';
+import { momentTextRefusal } from '../../rules/text';
 import type { StoredEvent } from '../../rules/types';
 import { logMoment } from '../../store/logging';
 import { useSetting } from '../../store/selectors';
@@ -27,8 +27,7 @@ const FightSheet = ({ personId }: { personId: string }): ReactElement => {
   const [writingNote, setWritingNote] = useState(false);
   const [savedBare, setSavedBare] = useState<StoredEvent>();
   const details = { causeTag, note };
-  const tooLong =
-    (textRefusal('note', note) ?? textRefusal('causeTag', causeTag)) !== null;
+  const tooLong = momentTextRefusal({ note, causeTag }) !== null;
 
   // Words that are too long never hold up the moment: they wait beside it.
   const feltUnsafe = (): void =>

@@ -2,7 +2,7 @@ import { useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { clockTimeOf, dayOf, movedTo } from '../../rules/dates';
 import { timeLockRefusal } from '../../rules/refusals';
-import { textRefusal } from '../../rules/text';
+import { momentTextRefusal } from '../../rules/text';
 import type { Person, StoredEvent } from '../../rules/types';
 import { editEvent, undoEditEvent } from '../../store/eventEditing';
 import { usePerson, useToday } from '../../store/selectors';
@@ -55,8 +55,7 @@ export const EventSheet = ({
     at !== event.at ||
     note !== event.note ||
     causeTag !== (event.causeTag ?? '');
-  const tooLong =
-    (textRefusal('note', note) ?? textRefusal('causeTag', causeTag)) !== null;
+  const tooLong = momentTextRefusal({ note, causeTag }) !== null;
   const timeLock = timeLockRefusal(person);
   const remove = (): void =>
     removeEvent(event, { onDeleted: close, onFailed: setDeleteProblem });
